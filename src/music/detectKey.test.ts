@@ -1,0 +1,18 @@
+import { parseChord } from './chord';
+import { detectKey } from './detectKey';
+import { formatKey } from './key';
+
+test.each([
+  ['G C D Em', 'G'],
+  ['Am Dm E7 Am', 'Am'],
+  ['Em C G D Em', 'Em'],
+  ['F G Am C F G C', 'C'],
+  ['C# F# G# C#', 'C#'],
+  ['Db Gb Ab Db', 'Db'],
+])('%s is in %s', (chords, expected) => {
+  expect(formatKey(detectKey(chords.split(' ').map(parseChord)))).toBe(expected);
+});
+
+test('a song without chords is in C', () => {
+  expect(formatKey(detectKey([]))).toBe('C');
+});
