@@ -1,0 +1,18 @@
+import type { SongContent } from '../song/song';
+import type { ExtractionFailure } from './pdf/glyph';
+
+export const MAX_PDF_BYTE_COUNT = 20 * 1024 * 1024;
+export const MAX_TEXT_BYTE_COUNT = 2 * 1024 * 1024;
+
+export interface ImportedSong {
+  content: SongContent;
+  /** Whether `originalKey` is the key printed on the chart or was detected from its chords. */
+  keySource: 'printed' | 'detected';
+}
+
+export type ImportFailure =
+  ExtractionFailure | 'pdfTooLarge' | 'noReadableText' | 'textTooLarge' | 'notText' | 'emptyText';
+
+export type ImportResult =
+  | { ok: true; /** At least one. */ songs: ImportedSong[]; unreadablePageNumbers: number[] }
+  | { ok: false; failure: ImportFailure };
