@@ -40,3 +40,10 @@ export interface ExtractionProgress {
   completedPageCount: number;
   pageCount: number;
 }
+
+/** Readers accept a PDF whose signature starts anywhere in this many leading bytes. */
+export const PDF_SIGNATURE_SEARCH_BYTE_COUNT = 1024;
+
+export function hasPdfSignature(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE_SEARCH_BYTE_COUNT)).includes('%PDF-');
+}
