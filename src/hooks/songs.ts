@@ -77,11 +77,14 @@ export function useCreateSongs() {
 
 function useContentMutation(saveContent: typeof updateSongContent) {
   const queryClient = useQueryClient();
-  return useStoreMutation(async (store, { id, content }: { id: string; content: SongContent }) => {
-    const song = await saveContent(store, id, content);
-    queryClient.setQueryData(songQuery(store, id).queryKey, song);
-    return song;
-  }, SUMMARY_QUERY_KEYS);
+  return useStoreMutation(
+    async (store, { id, content }: { id: string; content: SongContent }) => {
+      const song = await saveContent(store, id, content);
+      queryClient.setQueryData(songQuery(store, id).queryKey, song);
+      return song;
+    },
+    [...SUMMARY_QUERY_KEYS, QUERY_KEYS.setlistList],
+  );
 }
 
 /** `mutateAsync({ id, content })` saves an edit of the song. */

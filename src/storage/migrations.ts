@@ -4,10 +4,10 @@ import { runInTransaction } from './sql';
 const CREATE_LIBRARY = `
   CREATE TABLE songs (
     id TEXT NOT NULL PRIMARY KEY,
-    title TEXT NOT NULL,
+    title TEXT NOT NULL CHECK (title <> ''),
     artist TEXT NOT NULL,
     original_key TEXT NOT NULL,
-    original_capo INTEGER NOT NULL,
+    original_capo INTEGER NOT NULL CHECK (original_capo BETWEEN 0 AND 11),
     tempo REAL,
     time_signature TEXT NOT NULL,
     copyright TEXT NOT NULL,
@@ -67,7 +67,7 @@ const CREATE_LIBRARY = `
   END;`;
 
 const ADD_SETLISTS_AND_DISPLAY = `
-  ALTER TABLE songs ADD COLUMN capo INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE songs ADD COLUMN capo INTEGER NOT NULL DEFAULT 0 CHECK (capo BETWEEN 0 AND 11);
   UPDATE songs SET capo = original_capo;
   ALTER TABLE songs ADD COLUMN scroll_speed REAL;
   ALTER TABLE settings ADD COLUMN instrument TEXT NOT NULL DEFAULT 'guitar';
@@ -85,13 +85,34 @@ const ADD_SETLISTS_AND_DISPLAY = `
     song_id TEXT NOT NULL REFERENCES songs (id) ON DELETE CASCADE,
     "order" INTEGER NOT NULL,
     transpose_steps INTEGER NOT NULL,
-    capo INTEGER NOT NULL,
+    capo INTEGER NOT NULL CHECK (capo BETWEEN 0 AND 11),
     PRIMARY KEY (setlist_id, id)
   );
   CREATE INDEX setlist_entries_by_song ON setlist_entries (song_id);`;
 
+const ADD_BACKUP_STATE = `
+  CREATE TABLE backup_state (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    last_backup_at INTEGER
+  );
+  INSERT INTO backup_state VALUES (1, NULL);
+
+  CREATE TABLE snapshots (
+    id INTEGER PRIMARY KEY,
+    operation TEXT NOT NULL,
+    created_at INTEGER NOT NULL,
+    settings TEXT NOT NULL,
+    setlists TEXT NOT NULL
+  );
+  CREATE TABLE snapshot_songs (
+    id INTEGER PRIMARY KEY,
+    snapshot_id INTEGER NOT NULL REFERENCES snapshots (id) ON DELETE CASCADE,
+    song TEXT NOT NULL
+  );
+  CREATE INDEX snapshot_songs_by_snapshot ON snapshot_songs (snapshot_id);`;
+
 /** The migration at index N leads from `user_version` N to N + 1. A released migration is never edited. */
-export const MIGRATIONS = [CREATE_LIBRARY, ADD_SETLISTS_AND_DISPLAY];
+export const MIGRATIONS = [CREATE_LIBRARY, ADD_SETLISTS_AND_DISPLAY, ADD_BACKUP_STATE];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 /** Applies the migrations after `version` in one transaction. */

@@ -3,7 +3,7 @@ import type { Setlist } from '../song/setlist';
 import { encodeJson } from './sql';
 
 /** An SQL expression for the current row of `setlists` as a `Setlist` in JSON. */
-export const SETLIST_JSON = `json_object(
+const SETLIST_JSON = `json_object(
   'id', setlists.id, 'name', setlists.name, 'createdAt', setlists.created_at, 'updatedAt', setlists.updated_at,
   'entries', json((
     SELECT json_group_array(
@@ -45,4 +45,9 @@ export async function requireSetlist(database: SqlDatabase, id: string): Promise
   const setlist = await readSetlist(database, id);
   if (!setlist) throw new Error(`id must identify a setlist, got "${id}"`);
   return setlist;
+}
+
+export async function readAllSetlists(database: SqlDatabase): Promise<Setlist[]> {
+  const rows = await database.query<{ json: string }>(`SELECT ${SETLIST_JSON} AS json FROM setlists ORDER BY rowid`);
+  return rows.map((row) => JSON.parse(row.json) as Setlist);
 }

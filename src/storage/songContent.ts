@@ -3,9 +3,9 @@ import { getPitchClass, toNearestSteps } from '../music/note';
 import type { SqlDatabase } from '../services/SqlDatabase';
 import { getOriginalKeySetting } from '../song/keySetting';
 import type { KeySetting, Song, SongContent } from '../song/song';
+import { readAllSetlists, writeSetlists } from './setlistRows';
 import { readSong, writeSongs } from './songRows';
 import { getNextUpdatedAt } from './songs';
-import { encodeJson } from './sql';
 import type { Store } from './store';
 
 type ConvertKeySetting = (setting: KeySetting) => KeySetting;
@@ -28,16 +28,16 @@ async function requireSong(database: SqlDatabase, id: string): Promise<Song> {
   return song;
 }
 
+/** A changed setlist gets a new `updatedAt`, so that a Merge carries it to other devices together with the song. */
 async function convertEntries(database: SqlDatabase, songId: string, convertSetting: ConvertKeySetting) {
-  const entries = await database.query<KeySetting & { rowId: number }>(
-    'SELECT rowid AS rowId, transpose_steps AS transposeSteps, capo FROM setlist_entries WHERE song_id = ?',
-    [songId],
-  );
-  await database.run(
-    `UPDATE setlist_entries SET transpose_steps = value ->> 'transposeSteps', capo = value ->> 'capo'
-     FROM json_each(?) WHERE setlist_entries.rowid = value ->> 'rowId'`,
-    [encodeJson(entries.map((entry) => ({ ...entry, ...convertSetting(entry) })))],
-  );
+  const changedSetlists = (await readAllSetlists(database)).flatMap((setlist) => {
+    const entries = setlist.entries.map((entry) =>
+      entry.songId === songId ? { ...entry, ...convertSetting(entry) } : entry,
+    );
+    const isChanged = JSON.stringify(entries) !== JSON.stringify(setlist.entries);
+    return isChanged ? [{ ...setlist, entries, updatedAt: getNextUpdatedAt(setlist.updatedAt) }] : [];
+  });
+  await writeSetlists(database, changedSetlists);
 }
 
 async function writeContent(database: SqlDatabase, song: Song, content: SongContent, setting: KeySetting) {
