@@ -1,5 +1,5 @@
 import type { Glyph, GlyphFont } from '../glyph';
-import type { HorizontalRule } from './horizontalRules';
+import type { DrawnShapes, HorizontalRule } from './drawnShapes';
 
 /** A five-line staff: its baseline is the bottom line and its font size is its height, as in a music font. */
 export const STAFF_TEXT = '\u{1d11a}';
@@ -66,10 +66,11 @@ function createGlyph(text: string, { left, right, y }: HorizontalRule, fontSize:
 }
 
 /**
- * Returns glyphs for a page's staves and for its short dashes, whose `y` is their center. LilyPond and MuseScore draw
- * the hyphens between syllables as such dashes. A page without a staff gives no glyphs.
+ * Returns glyphs for a page's staves, short dashes and chord symbols; the `y` of the last two is their center. LilyPond
+ * and MuseScore draw the hyphens between syllables as dashes, and SongSelect draws the accidentals of its chords.
+ * A page without a staff gives no glyphs.
  */
-export function createDrawnNotationGlyphs(rules: HorizontalRule[]): Glyph[] {
+export function createDrawnNotationGlyphs({ rules, symbols }: DrawnShapes): Glyph[] {
   const joinedRules = joinRules(rules);
   const staves = groupParallelRules(joinedRules).flatMap((group) => {
     const [top, bottom] = [group[0], group.at(-1)];
@@ -77,5 +78,8 @@ export function createDrawnNotationGlyphs(rules: HorizontalRule[]): Glyph[] {
   });
   if (staves.length === 0) return [];
   const dashes = joinedRules.filter(({ left, right }) => right - left <= MAX_DASH_LENGTH_POINTS);
-  return [...staves, ...dashes.map((dash) => createGlyph('-', dash, 1))];
+  const symbolGlyphs = symbols.map(({ text, left, right, top, bottom }) =>
+    createGlyph(text, { left, right, y: (top + bottom) / 2 }, bottom - top),
+  );
+  return [...staves, ...dashes.map((dash) => createGlyph('-', dash, 1)), ...symbolGlyphs];
 }
