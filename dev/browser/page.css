@@ -1,0 +1,19 @@
+/* A phone has no scroll bar gutter, focus ring on inputs, tap highlight or page zoom. */
+* {
+  scrollbar-width: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+html {
+  touch-action: pan-x pan-y;
+  overscroll-behavior: none;
+}
+
+#root {
+  overflow: clip;
+}

@@ -1,0 +1,45 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+import { Toaster } from 'sonner-native';
+import { OverlayHost } from '../../components/Overlay';
+import { useSettings } from '../../hooks/settings';
+import { useServices } from '../../services/ServicesContext';
+import { RADII } from '../../theme/metrics';
+import { TEXT_STYLES } from '../../theme/typography';
+import { ThemeContext, usePreferredTheme, type Theme } from '../../theme/useTheme';
+
+function createNavigationTheme({ scheme, colors }: Theme) {
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const { background, surface, border, text, accent } = colors;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background, card: surface, border, text, primary: accent } };
+}
+
+/** The running app: the themed stack, with overlays and toasts above it. */
+export function AppNavigator() {
+  const { splashScreen, pdfGlyphExtractor } = useServices();
+  const theme = usePreferredTheme(useSettings().theme);
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const { scheme, colors } = theme;
+  useEffect(() => splashScreen.hide(), [splashScreen]);
+
+  return (
+    <ThemeContext value={theme}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <OverlayHost>
+          <Stack screenOptions={{ headerShown: false }} />
+        </OverlayHost>
+        <pdfGlyphExtractor.Host />
+        <Toaster
+          theme={scheme}
+          toastOptions={{
+            style: { borderRadius: RADII.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+            titleStyle: { ...TEXT_STYLES.label, fontWeight: 'normal', color: colors.text },
+            descriptionStyle: { ...TEXT_STYLES.caption, color: colors.textMuted },
+          }}
+        />
+      </ThemeProvider>
+    </ThemeContext>
+  );
+}
