@@ -65,3 +65,7 @@ export function createSongContent(fields: Partial<SongContent> = {}): SongConten
     ...fields,
   };
 }
+
+export function clampFontSize(fontSize: number): number {
+  return Math.min(MAX_FONT_SIZE, Math.max(MIN_FONT_SIZE, Math.round(fontSize)));
+}
