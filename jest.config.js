@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   'sonner-native',
   'lucide-react-native',
   '@legendapp',
+  '@streamparser',
 ];
 
 function createPhoneProject(platform) {
@@ -16,6 +17,7 @@ function createPhoneProject(platform) {
     testMatch: ['<rootDir>/tests/acceptance/**/*.test.tsx', '<rootDir>/src/device/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupPhone.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',

@@ -1,6 +1,11 @@
 import type { AudioPlayer, PageDirection, PageTurner, Services } from '../../src/services/Services';
 import { createMemoryFileStorage } from '../createMemoryFileStorage';
-import { createBrowserFilePicker, createBrowserPrinter, createBrowserShareSheet, createObjectUrl } from './browserFiles';
+import {
+  createBrowserFilePicker,
+  createBrowserPrinter,
+  createBrowserShareSheet,
+  createObjectUrl,
+} from './browserFiles';
 import { createIframeExtractor } from './createIframeExtractor';
 import { openBrowserDatabase } from './openBrowserDatabase';
 

@@ -17,3 +17,8 @@ html {
 #root {
   overflow: clip;
 }
+
+/* Expo's reload indicator would cover the first tab. */
+.__expo_fast_refresh {
+  display: none !important;
+}

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown, SlideOutDown, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../theme/metrics';
@@ -43,7 +49,8 @@ function SheetPanel({ title, action, children, onClose, hasRows = false }: Botto
     activeOffsetY: DRAG_START_DISTANCE_PT,
     onUpdate: (event) => dragDistance.set(Math.max(0, event.translationY)),
     onDeactivate: (event) => {
-      if (event.translationY > CLOSE_DISTANCE_PT || event.velocityY > CLOSE_VELOCITY_PT_PER_SECOND) scheduleOnRN(onClose);
+      if (event.translationY > CLOSE_DISTANCE_PT || event.velocityY > CLOSE_VELOCITY_PT_PER_SECOND)
+        scheduleOnRN(onClose);
       else dragDistance.set(withTiming(0));
     },
   });

@@ -38,7 +38,11 @@ export function KeyGrid({ selectedKey, marked, accidentals, notation, onSelect }
             onPress={() => onSelect(key)}
             style={[styles.cell, isSelected && styles.selectedCell]}
           >
-            <Text variant="subheading" color={isSelected ? 'onAccent' : 'text'} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <Text
+              variant="subheading"
+              color={isSelected ? 'onAccent' : 'text'}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {formatKeyInNotation(key, notation)}
             </Text>
             {mark && (

@@ -18,7 +18,17 @@ interface ListRowProps extends Omit<TouchableProps, 'label' | 'children'> {
 }
 
 /** A tappable row of a Card or a BottomSheet. */
-export function ListRow({ title, description, value, label, icon, trailing, isDestructive, style, ...props }: ListRowProps) {
+export function ListRow({
+  title,
+  description,
+  value,
+  label,
+  icon,
+  trailing,
+  isDestructive,
+  style,
+  ...props
+}: ListRowProps) {
   return (
     <Touchable
       label={label ?? (value ? `${title}, ${value}` : title)}
@@ -44,7 +54,14 @@ export function ListRow({ title, description, value, label, icon, trailing, isDe
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingHorizontal: 16, paddingVertical: 8 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -49,7 +49,14 @@ export function MessageView({ icon, tone = 'neutral', title, message, children }
 }
 
 const useStyles = createStyles((colors) => ({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 24, paddingTop: 16, paddingHorizontal: 32 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 24,
+    paddingTop: 16,
+    paddingHorizontal: 32,
+  },
   disc: { padding: 24, borderRadius: RADII.pill, backgroundColor: colors.control },
   errorDisc: { backgroundColor: colors.dangerSoft },
   texts: { gap: 8, width: '100%', maxWidth: 360 },

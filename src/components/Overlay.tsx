@@ -1,4 +1,14 @@
-import { createContext, Fragment, useCallback, useContext, useEffect, useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  Fragment,
+  useCallback,
+  useContext,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 type SetOverlay = (id: string, content: ReactNode) => void;

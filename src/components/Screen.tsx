@@ -16,7 +16,10 @@ export function Screen({ children, isWide = false }: ScreenProps) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View
-      style={[styles.screen, { backgroundColor: colors.background, paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      style={[
+        styles.screen,
+        { backgroundColor: colors.background, paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
     >
       <View style={[styles.column, !isWide && styles.narrowColumn]}>{children}</View>
     </View>

@@ -18,7 +18,15 @@ interface StepperProps {
 }
 
 /** The `− value +` pill. */
-export function Stepper({ decreaseLabel, increaseLabel, canDecrease = true, canIncrease = true, onStep, children, style }: StepperProps) {
+export function Stepper({
+  decreaseLabel,
+  increaseLabel,
+  canDecrease = true,
+  canIncrease = true,
+  onStep,
+  children,
+  style,
+}: StepperProps) {
   const styles = useStyles();
   return (
     <View style={[styles.pill, style]}>

@@ -18,7 +18,10 @@ function getContrastRatio(...colors) {
 
 const COLOR_PAIRS = [
   ...['text', 'textMuted', 'accent', 'danger', 'warning'].flatMap((foreground) =>
-    ['background', 'surface', 'control', 'accentSoft', 'dangerSoft', 'warningSoft'].map((ground) => [foreground, ground]),
+    ['background', 'surface', 'control', 'accentSoft', 'dangerSoft', 'warningSoft'].map((ground) => [
+      foreground,
+      ground,
+    ]),
   ),
   ['text', 'controlSelected'],
   ['onAccent', 'accent'],

@@ -27,7 +27,14 @@ export function ChoiceRow<Value>({ title, description, ...control }: ChoiceRowPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
   // The two halves stack on a phone and stand side by side on a tablet.
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
 });

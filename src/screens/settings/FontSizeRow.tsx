@@ -19,7 +19,9 @@ export function FontSizeRow() {
           increaseLabel="Larger text"
           canDecrease={defaultFontSize > MIN_FONT_SIZE}
           canIncrease={defaultFontSize < MAX_FONT_SIZE}
-          onStep={(step) => updateSettings((current) => ({ defaultFontSize: clampFontSize(current.defaultFontSize + step) }))}
+          onStep={(step) =>
+            updateSettings((current) => ({ defaultFontSize: clampFontSize(current.defaultFontSize + step) }))
+          }
         >
           <Text variant="label" aria-live="polite">{`${defaultFontSize} pt`}</Text>
         </Stepper>

@@ -68,10 +68,20 @@ export function SettingsScreen() {
             value={settings.instrument}
             onChange={(instrument) => updateSettings({ instrument })}
           />
-          <ChoiceRow title="Theme" options={THEME_OPTIONS} value={settings.theme} onChange={(theme) => updateSettings({ theme })} />
+          <ChoiceRow
+            title="Theme"
+            options={THEME_OPTIONS}
+            value={settings.theme}
+            onChange={(theme) => updateSettings({ theme })}
+          />
         </Card>
         <Card footer="Your songs stay on this device. The app has no account and never goes online.">
-          <ListRow icon={HardDriveDownload} title="Backup and restore" trailing={chevron} onPress={() => router.navigate('/backup')} />
+          <ListRow
+            icon={HardDriveDownload}
+            title="Backup and restore"
+            trailing={chevron}
+            onPress={() => router.navigate('/backup')}
+          />
           <ListRow icon={Info} title="About" trailing={chevron} onPress={() => router.navigate('/about')} />
         </Card>
       </ScreenScrollView>

@@ -34,7 +34,12 @@ export function AppNavigator() {
         <Toaster
           theme={scheme}
           toastOptions={{
-            style: { borderRadius: RADII.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+            style: {
+              borderRadius: RADII.card,
+              borderWidth: 1,
+              borderColor: colors.border,
+              backgroundColor: colors.surface,
+            },
             titleStyle: { ...TEXT_STYLES.label, fontWeight: 'normal', color: colors.text },
             descriptionStyle: { ...TEXT_STYLES.caption, color: colors.textMuted },
           }}

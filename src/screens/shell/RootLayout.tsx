@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from '../../hooks/queryClient';
 import { StoreContext } from '../../hooks/StoreContext';
 import { FONT_ASSETS } from '../../theme/fontAssets';
@@ -23,9 +24,11 @@ export function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <StoreContext value={result.store}>
         <GestureHandlerRootView>
-          <KeyboardProvider>
-            <AppNavigator />
-          </KeyboardProvider>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <AppNavigator />
+            </KeyboardProvider>
+          </SafeAreaProvider>
         </GestureHandlerRootView>
       </StoreContext>
     </QueryClientProvider>
