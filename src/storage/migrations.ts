@@ -50,20 +50,21 @@ const CREATE_LIBRARY = `
   CREATE INDEX search_documents_by_title ON search_documents (title);
   CREATE VIRTUAL TABLE heading_index USING fts5 (
     title, artist,
-    content = search_documents, content_rowid = id, columnsize = 0, tokenize = 'trigram case_sensitive 1'
+    content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'
   );
   CREATE VIRTUAL TABLE full_text_index USING fts5 (
     title, artist, lyrics,
-    content = search_documents, content_rowid = id, columnsize = 0, tokenize = 'trigram case_sensitive 1'
+    content = '', contentless_delete = 1, tokenize = 'trigram case_sensitive 1'
   );
+  -- Merging more segments at a time rewrites the index less often during a large restore.
+  INSERT INTO full_text_index (full_text_index, rank) VALUES ('automerge', 12);
   CREATE TRIGGER index_search_document AFTER INSERT ON search_documents BEGIN
     INSERT INTO heading_index (rowid, title, artist) VALUES (new.id, new.title, new.artist);
     INSERT INTO full_text_index (rowid, title, artist, lyrics) VALUES (new.id, new.title, new.artist, new.lyrics);
   END;
   CREATE TRIGGER unindex_search_document AFTER DELETE ON search_documents BEGIN
-    INSERT INTO heading_index (heading_index, rowid, title, artist) VALUES ('delete', old.id, old.title, old.artist);
-    INSERT INTO full_text_index (full_text_index, rowid, title, artist, lyrics)
-      VALUES ('delete', old.id, old.title, old.artist, old.lyrics);
+    DELETE FROM heading_index WHERE rowid = old.id;
+    DELETE FROM full_text_index WHERE rowid = old.id;
   END;`;
 
 const ADD_SETLISTS_AND_DISPLAY = `

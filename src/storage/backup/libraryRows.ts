@@ -2,7 +2,6 @@ import type { Revision } from '../../backup/format';
 import type { SqlDatabase } from '../../services/SqlDatabase';
 import { SONG_JSON } from '../songRows';
 import { encodeJson } from '../sql';
-import { forEachBatch, type AdvanceProgress } from './progress';
 
 /** Selects the songs whose ids are the JSON array in the last parameter, in its order, each as the column `json`. */
 export const SONGS_BY_IDS = `
@@ -18,10 +17,12 @@ export function readRevisions(database: SqlDatabase, table: 'songs' | 'setlists'
   return database.query<Revision>(`SELECT id, updated_at AS updatedAt FROM ${table} ORDER BY rowid`);
 }
 
-/** Deletes every setlist, and `songs`, which must be every song. One unit of progress a song. */
-export async function clearLibrary(database: SqlDatabase, songs: Revision[], advanceProgress: AdvanceProgress) {
-  await database.run('DELETE FROM setlists');
-  await forEachBatch(songs, advanceProgress, (batch) =>
-    database.run('DELETE FROM songs WHERE id IN (SELECT value FROM json_each(?))', [encodeIds(batch)]),
-  );
+/** Deletes every song and setlist. Emptying the dependent tables first is much faster than a cascade row by row. */
+export function clearLibrary(database: SqlDatabase): Promise<void> {
+  return database.execute(`
+    INSERT INTO heading_index (heading_index) VALUES ('delete-all');
+    INSERT INTO full_text_index (full_text_index) VALUES ('delete-all');
+    DELETE FROM lines;
+    DELETE FROM setlists;
+    DELETE FROM songs;`);
 }

@@ -40,12 +40,11 @@ export function restoreBackup(store: Store, backup: Backup, mode: RestoreMode, o
     const deviceSetlists = await readRevisions(database, 'setlists');
     const songs = isReplace ? backup.songs : planMerge(deviceSongs, backup.songs).itemsToWrite;
     const setlists = isReplace ? backup.setlists : planMerge(deviceSetlists, backup.setlists).itemsToWrite;
-    const deletedSongCount = isReplace ? deviceSongs.length : 0;
-    const advanceProgress = trackProgress(deviceSongs.length + deletedSongCount + songs.length, options);
+    const advanceProgress = trackProgress(deviceSongs.length + songs.length, options);
 
     await database.run('DELETE FROM snapshots');
     await takeSnapshot(database, 'restore', deviceSongs, advanceProgress);
-    if (isReplace) await clearLibrary(database, deviceSongs, advanceProgress);
+    if (isReplace) await clearLibrary(database);
     await forEachBatch(songs, advanceProgress, (batch) => writeSongs(database, batch.map(decodeSong)));
     await writeSetlists(database, setlists);
     if (backup.settings && (isReplace || (await hasDefaultSettings(database)))) {
@@ -62,10 +61,10 @@ export function undoRestore(store: Store, options: ProgressOptions = {}): Promis
   return store.write(async (database) => {
     const snapshot = await requireSnapshot(database);
     const deviceSongs = await readRevisions(database, 'songs');
-    const advanceProgress = trackProgress(2 * deviceSongs.length + snapshot.songRowIds.length, options);
+    const advanceProgress = trackProgress(deviceSongs.length + snapshot.songRowIds.length, options);
 
     await takeSnapshot(database, snapshot.operation === 'undo' ? 'restore' : 'undo', deviceSongs, advanceProgress);
-    await clearLibrary(database, deviceSongs, advanceProgress);
+    await clearLibrary(database);
     await applySnapshot(database, snapshot, advanceProgress);
     await database.run('DELETE FROM snapshots WHERE id = ?', [snapshot.id]);
   });
