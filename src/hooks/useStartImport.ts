@@ -1,0 +1,44 @@
+import { useRouter } from 'expo-router';
+import { useRef } from 'react';
+import { toast } from 'sonner-native';
+import type { FileInfo } from '../services/files';
+import { useServices } from '../services/ServicesContext';
+import { useHandedOverValue, type Handover } from './handover';
+
+const pickedFiles: Handover<FileInfo[]> = new Map();
+
+/** The ways to start an import. A cancelled picker leaves the user on the current screen. */
+export function useStartImport() {
+  const router = useRouter();
+  const { filePicker, generateId } = useServices();
+  // The system picker rejects a second request while it is open, which a double tap would make.
+  const isPickingRef = useRef(false);
+
+  async function pickFiles(type: 'pdf' | 'any') {
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
+    try {
+      const files = await filePicker.pickFiles({ type, multiple: true });
+      if (files.length === 0) return;
+      const pickId = generateId();
+      pickedFiles.set(pickId, files);
+      router.push({ pathname: '/import', params: { pickId } });
+    } catch (error) {
+      console.warn('filePicker.pickFiles failed', error);
+      toast.error('The file could not be opened', { description: 'Save it to this phone first, then try again.' });
+    } finally {
+      isPickingRef.current = false;
+    }
+  }
+
+  return {
+    pickPdfFiles: () => void pickFiles('pdf'),
+    pickTextFiles: () => void pickFiles('any'),
+    pasteText: () => router.navigate({ pathname: '/import', params: { source: 'paste' } }),
+    importSample: () => router.navigate({ pathname: '/import', params: { source: 'sample' } }),
+  };
+}
+
+export function usePickedFiles(pickId: string): FileInfo[] | null {
+  return useHandedOverValue(pickedFiles, pickId);
+}
