@@ -45,3 +45,8 @@ export function detectKey(chords: Chord[]): Key {
   const tonicChord = chords.find((chord) => getPitchClass(chord.root) === getPitchClass(bestKey.tonic));
   return { tonic: tonicChord?.root ?? bestKey.tonic, mode: bestKey.mode };
 }
+
+/** The share of `chords` that belong to `key`, from 0 to 1. */
+export function getKeyFit(chords: Chord[], key: Key): number {
+  return chords.length === 0 ? 1 : chords.filter((chord) => fitsKey(chord, key)).length / chords.length;
+}

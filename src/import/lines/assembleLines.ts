@@ -1,0 +1,78 @@
+import { createChordLyricLine, createTextLine, isStanzaBreak, type Line } from '../../song/line';
+import type { Token } from './chordReader';
+import type { ClassifiedRow } from './classifyRows';
+import { drawsSpacesBeforeChords, joinSplitWords } from './joinSplitWords';
+import { placeChords, type PlacedRow } from './placeChords';
+import { isInstrumentalLabel } from './sectionLabel';
+
+/** A chord row belongs to the lyric below it, unless it is labeled as instrumental: `Intro: G C`. */
+function isAboveLyric(rows: ClassifiedRow[], index: number): boolean {
+  const [chordRow, nextRow] = [rows[index], rows[index + 1]];
+  if (chordRow?.kind !== 'chords' || nextRow?.kind !== 'text') return false;
+  const firstToken = chordRow.tokens[0]?.text ?? '';
+  return !(firstToken.endsWith(':') && isInstrumentalLabel(firstToken));
+}
+
+function createChordLine(tokens: Token[]): Line {
+  const indent = tokens[0]?.start ?? 0;
+  let minPos = 0;
+  const chords = tokens.map(({ text, start }) => {
+    const pos = Math.max(minPos, start - indent);
+    minPos = pos + text.length;
+    return { pos, chord: text };
+  });
+  return createChordLyricLine('', chords);
+}
+
+function createUnpairedLine(classifiedRow: ClassifiedRow): Line {
+  const { text } = classifiedRow.row;
+  switch (classifiedRow.kind) {
+    case 'blank':
+      return createTextLine('lyric', '');
+    case 'section':
+      return createTextLine('section', classifiedRow.label);
+    case 'tab':
+      return createTextLine('tab', text.trimEnd());
+    case 'chords':
+      return createChordLine(classifiedRow.tokens);
+    case 'inline':
+      return classifiedRow.line;
+    case 'comment':
+      return createTextLine('comment', text.trim().replace(/\s+/g, ' '));
+    case 'text':
+      return createTextLine('lyric', text.trim().replace(/\s+/g, ' '));
+  }
+}
+
+/** Keeps one stanza break between two stanzas, and none at either end or after a section label. */
+export function removeRedundantBreaks(lines: Line[]): Line[] {
+  const keptLines: Line[] = [];
+  for (const line of lines) {
+    const previous = keptLines.at(-1);
+    const needsBreak = previous !== undefined && previous.type !== 'section' && !isStanzaBreak(previous);
+    if (needsBreak || !isStanzaBreak(line)) keptLines.push(line);
+  }
+  const lastLine = keptLines.at(-1);
+  return lastLine && isStanzaBreak(lastLine) ? keptLines.slice(0, -1) : keptLines;
+}
+
+/** Merges each chord row with the lyric below it and turns the other rows into lines of their own. */
+export function assembleLines(rows: ClassifiedRow[]): Line[] {
+  const placedRows = new Map<number, PlacedRow>();
+  rows.forEach((chordRow, index) => {
+    const lyricRow = rows[index + 1];
+    if (chordRow.kind === 'chords' && lyricRow && isAboveLyric(rows, index)) {
+      placedRows.set(index + 1, placeChords(chordRow.row, chordRow.tokens, lyricRow.row));
+    }
+  });
+  const drawsSpaces = drawsSpacesBeforeChords([...placedRows.values()]);
+
+  const lines: Line[] = [];
+  rows.forEach((classifiedRow, index) => {
+    if (classifiedRow.leadingLabel) lines.push(createTextLine('section', classifiedRow.leadingLabel));
+    if (placedRows.has(index + 1)) return;
+    const placedRow = placedRows.get(index);
+    lines.push(placedRow ? joinSplitWords(placedRow, drawsSpaces) : createUnpairedLine(classifiedRow));
+  });
+  return removeRedundantBreaks(lines);
+}

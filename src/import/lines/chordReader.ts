@@ -1,0 +1,102 @@
+import { formatChord, MAX_CHORD_LENGTH } from '../../music/chord';
+import type { Notation } from '../../music/notation';
+import { parseNotatedChord } from '../../music/parseNotatedChord';
+import { isMarker } from '../../song/marker';
+
+export interface Token {
+  /** A chord has English letters. Any other token is as written. */
+  text: string;
+  kind: 'chord' | 'marker' | 'word';
+  /** The range in the text that the token was read from. */
+  start: number;
+  end: number;
+}
+
+/** How one song writes its chords. */
+export interface ChordDialect {
+  notation: Notation;
+  /** Whether `am` and `sol` are chords. German lowercase minors are chords regardless. */
+  allowsLowercase: boolean;
+}
+
+export interface ChordReader {
+  /** Splits one whitespace-free word into chords and markers, or returns it as a single `word` token. */
+  readWord(word: string): Token[];
+  /** Like `readWord`, for a word that is known to stand among chords: it also accepts `em` and `GD`. */
+  readChordRowWord(word: string): Token[];
+}
+
+/** A longer word is a rule of dashes or a URL, and splitting it would be slow. */
+const MAX_GLUED_WORD_LENGTH = 80;
+const SEPARATOR_PATTERN = /^(?:[|‖:/\\.·•*%,;~_>↓↑→–—-]+|\(?[x×]\d+\)?$|\(\d+[x×]\)$|N\.C\.|[()[\]])/;
+const SEPARABLE_PATTERN = /[^\p{L}]/u;
+const NOTE_START_PATTERN = /^\(?(?:[a-h]|r[eé]|mi|sol|l[aá]|si)/i;
+
+function readChord(text: string, { notation, allowsLowercase }: ChordDialect): string | null {
+  if (!NOTE_START_PATTERN.test(text)) return null;
+  const isLowercase = /^\(?[a-z]/.test(text);
+  if (isLowercase && !allowsLowercase && notation !== 'german') return null;
+  const casedText =
+    notation === 'english' ? text.replace(/^\(?[a-g]|\/[a-g](?!dd)/g, (note) => note.toUpperCase()) : text;
+  const chord = parseNotatedChord(casedText, notation);
+  return chord && formatChord(chord);
+}
+
+/** Finds the longest chord at `start`. A dash before more text joins two chords, as in `G-D`: it is not a minor. */
+function readLongestChord(word: string, start: number, dialect: ChordDialect): Token | null {
+  if (!NOTE_START_PATTERN.test(word.slice(start))) return null;
+  for (let end = Math.min(word.length, start + MAX_CHORD_LENGTH); end > start; end--) {
+    const isJoiningDash = /[-–]/.test(word.charAt(end - 1)) && /[\p{L}>–-]/u.test(word.charAt(end));
+    const text = isJoiningDash ? null : readChord(word.slice(start, end), dialect);
+    if (text) return { text, kind: 'chord', start, end };
+  }
+  return null;
+}
+
+function readSeparator(word: string, start: number): Token | null {
+  const text = SEPARATOR_PATTERN.exec(word.slice(start))?.[0];
+  return text ? { text, kind: 'marker', start, end: start + text.length } : null;
+}
+
+/** Splits `G-D`, `|G`, `C///` and `Am(G)`. Returns null unless the whole word is chords and separators. */
+function splitGluedWord(word: string, dialect: ChordDialect, allowsAdjacentChords: boolean): Token[] | null {
+  const tokens: Token[] = [];
+  for (let start = 0; start < word.length;) {
+    const token = readLongestChord(word, start, dialect) ?? readSeparator(word, start);
+    if (!token) return null;
+    const isAdjacent = token.kind === 'chord' && tokens.at(-1)?.kind === 'chord' && word[start] !== '(';
+    if (isAdjacent && !(allowsAdjacentChords && /[A-Z]/.test(word.charAt(start)))) return null;
+    tokens.push(token);
+    start = token.end;
+  }
+  return tokens.filter(({ text }) => text !== '[' && text !== ']');
+}
+
+function readWord(word: string, dialect: ChordDialect, isAmongChords: boolean): Token[] {
+  const createToken = (text: string, kind: Token['kind']): Token[] => [{ text, kind, start: 0, end: word.length }];
+  const chord = readChord(word, dialect);
+  if (chord) return createToken(chord, 'chord');
+  const isSeparable = SEPARABLE_PATTERN.test(word);
+  const canSplit = word.length <= MAX_GLUED_WORD_LENGTH && (isAmongChords || isSeparable);
+  const tokens = canSplit ? splitGluedWord(word, dialect, isAmongChords) : null;
+  if (tokens?.some(({ kind }) => kind === 'chord')) return tokens;
+  return createToken(word, tokens?.length || isMarker(word) ? 'marker' : 'word');
+}
+
+function memoize(read: (word: string) => Token[]): (word: string) => Token[] {
+  const cache = new Map<string, Token[]>();
+  return (word) => {
+    let tokens = cache.get(word);
+    if (!tokens) cache.set(word, (tokens = read(word)));
+    return tokens;
+  };
+}
+
+/** The reader memoizes, since a song repeats few chords. */
+export function createChordReader(dialect: ChordDialect): ChordReader {
+  const lenientDialect = { ...dialect, allowsLowercase: dialect.allowsLowercase || dialect.notation === 'english' };
+  return {
+    readWord: memoize((word) => readWord(word, dialect, false)),
+    readChordRowWord: memoize((word) => readWord(word, lenientDialect, true)),
+  };
+}

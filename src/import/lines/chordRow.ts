@@ -1,0 +1,52 @@
+import type { ChordReader, Token } from './chordReader';
+import { countWhere } from './statistics';
+
+/** The share of a row's tokens, markers aside, that must be chords. */
+const MIN_CHORD_SHARE = 0.6;
+/** A parenthesized phrase, a spaced repeat count (`x 2`), or a word. */
+const WORD_PATTERN = /\([^()]{1,80}\)(?!\S)|[x×] \d+(?!\S)|\S+/g;
+
+function isRemark(phrase: string, reader: ChordReader): boolean {
+  const words = phrase.slice(1, -1).split(' ').filter(Boolean);
+  const tokens = words.flatMap(reader.readWord);
+  return countWhere(tokens, ({ kind }) => kind === 'chord') <= countWhere(tokens, ({ kind }) => kind === 'word');
+}
+
+function appendTokens(tokens: Token[], wordTokens: Token[], offset: number): void {
+  for (const { text, kind, start, end } of wordTokens) {
+    tokens.push({ text, kind, start: start + offset, end: end + offset });
+  }
+}
+
+/** Splits a row into chords, markers and words. A remark in parentheses is one marker; `(G C D)` is three chords. */
+export function tokenizeRow(text: string, reader: ChordReader): Token[] {
+  const tokens: Token[] = [];
+  for (const { 0: phrase, index } of text.matchAll(WORD_PATTERN)) {
+    if (!phrase.includes(' ')) appendTokens(tokens, reader.readWord(phrase), index);
+    else if (!phrase.startsWith('(') || isRemark(phrase, reader)) {
+      tokens.push({ text: phrase, kind: 'marker', start: index, end: index + phrase.length });
+    } else {
+      for (const word of phrase.matchAll(/\S+/g)) appendTokens(tokens, reader.readWord(word[0]), index + word.index);
+    }
+  }
+  return tokens;
+}
+
+export function countTokens(tokens: Token[], kind: Token['kind']): number {
+  return countWhere(tokens, (token) => token.kind === kind);
+}
+
+export function isChordRow(tokens: Token[]): boolean {
+  const chordCount = countTokens(tokens, 'chord');
+  return chordCount > 0 && chordCount / (chordCount + countTokens(tokens, 'word')) >= MIN_CHORD_SHARE;
+}
+
+/** Reads the words of a chord row again, now that they are known to stand among chords. */
+export function rereadWords(tokens: Token[], reader: ChordReader): Token[] {
+  const rereadTokens: Token[] = [];
+  for (const token of tokens) {
+    if (token.kind === 'word') appendTokens(rereadTokens, reader.readChordRowWord(token.text), token.start);
+    else rereadTokens.push(token);
+  }
+  return rereadTokens;
+}

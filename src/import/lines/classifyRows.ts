@@ -1,0 +1,69 @@
+import type { Line } from '../../song/line';
+import type { ChordReader, Token } from './chordReader';
+import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
+import { findEdgeRanges, findInlineRanges } from './inlineChords';
+import { createInlineLine } from './inlineLine';
+import { parseMetadataRow } from './metadata';
+import { isBlankRow, type CharacterBox, getMainBox, type Row } from './row';
+import { parseSectionLabel } from './sectionLabel';
+import { isRule, isTablature } from './specialRows';
+import { splitLabel } from './splitLabel';
+
+export type RowRole =
+  | { kind: 'blank' | 'text' | 'comment' | 'tab' }
+  | { kind: 'section'; label: string }
+  | { kind: 'chords'; tokens: Token[] }
+  | { kind: 'inline'; line: Line };
+
+export type ClassifiedRow = RowRole & {
+  row: Row;
+  /** The row's main style. Undefined in plain text. */
+  style: CharacterBox | undefined;
+  /** A section label that stood at the start of the row and is no longer in its text. */
+  leadingLabel?: string;
+};
+
+/** Any name in brackets that fills a row is a section: `[Spoken]`. */
+const BRACKETED_NAME_PATTERN = /^\s*\[(\p{L}[^[\]]{0,40})\]:?\s*$/u;
+
+function hasNoChordMarker(tokens: Token[]): boolean {
+  return countTokens(tokens, 'word') === 0 && tokens.some(({ text }) => /^\(?N[./]?C\.?\)?$/.test(text));
+}
+
+function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
+  if (isBlankRow(row) || isRule(row.text)) return { kind: 'blank' };
+  if (isTablature(row.text)) return { kind: 'tab' };
+  const label = parseSectionLabel(row.text);
+  if (label !== null) return { kind: 'section', label };
+  if (isChordRow(tokens) || hasNoChordMarker(tokens)) {
+    // `Key: G` is a label and a chord by its tokens.
+    return parseMetadataRow(row.text) ? { kind: 'text' } : { kind: 'chords', tokens: rereadWords(tokens, reader) };
+  }
+  const bracketedName = BRACKETED_NAME_PATTERN.exec(row.text)?.[1];
+  return bracketedName ? { kind: 'section', label: bracketedName } : { kind: 'text' };
+}
+
+/** Gives each row its role, judging by its own text and by the way in which the song marks inline chords. */
+export function classifyRows(sourceRows: Row[], reader: ChordReader): ClassifiedRow[] {
+  const tokenizedRows = sourceRows.map((sourceRow, index) => {
+    const { row, label } = splitLabel(sourceRow, sourceRows.slice(index + 1, index + 3), reader);
+    const tokens = tokenizeRow(row.text, reader);
+    return { row, leadingLabel: label, tokens, role: classifyRow(row, tokens, reader) };
+  });
+  const isLyricRow = tokenizedRows.map(
+    ({ role, tokens }) => role.kind === 'text' || (role.kind === 'chords' && countTokens(tokens, 'word') > 0),
+  );
+  const rangesByRow = findInlineRanges(
+    tokenizedRows.map(({ row }) => row),
+    isLyricRow,
+    reader,
+  );
+
+  return tokenizedRows.map(({ row, leadingLabel, tokens, role }, index) => {
+    const common = { row, leadingLabel, style: getMainBox(row) };
+    let ranges = role.kind === 'tab' ? [] : (rangesByRow[index] ?? []);
+    if (ranges.length === 0 && role.kind === 'text') ranges = findEdgeRanges(row, tokens);
+    if (ranges.length === 0 || parseMetadataRow(row.text)?.remainder === '') return { ...common, ...role };
+    return { ...common, kind: 'inline', line: createInlineLine(row.text, ranges, reader) };
+  });
+}

@@ -1,0 +1,26 @@
+import type { ImportedSong } from '../importResult';
+import { assembleLines } from './assembleLines';
+import { createChordReader } from './chordReader';
+import { classifyRows } from './classifyRows';
+import { createImportedSong } from './createImportedSong';
+import { detectDialect } from './detectDialect';
+import { extractHeader } from './header';
+import type { SongFields } from './metadata';
+import { refineRoles } from './refineRoles';
+import type { Row } from './row';
+import { isInstrumentSetup } from './specialRows';
+import { insertStanzaBreaks, removeDoubleSpacing } from './stanzaBreaks';
+
+/**
+ * Turns the rows of one song, in reading order, into a song. Plain text passes `{ text }` for each line, with tabs
+ * expanded. `knownFields` are fields that the format states outside the rows; they win over those in the rows.
+ */
+export function importRows(rows: Row[], sourceFileName: string, knownFields: SongFields = {}): ImportedSong {
+  const songRows = rows.filter(({ text }) => !isInstrumentSetup(text));
+  const dialect = detectDialect(songRows.map(({ text }) => text));
+  const reader = createChordReader(dialect);
+  const classifiedRows = insertStanzaBreaks(removeDoubleSpacing(classifyRows(songRows, reader)));
+  const { fields, bodyRows } = extractHeader(classifiedRows, knownFields);
+  const lines = assembleLines(refineRoles(bodyRows, reader));
+  return createImportedSong({ fields, lines, notation: dialect.notation, sourceFileName });
+}

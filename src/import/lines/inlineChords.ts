@@ -1,0 +1,139 @@
+import type { ChordReader, Token } from './chordReader';
+import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
+import { getMainBox, getStyleKey, hasSameStyle, type Row } from './row';
+import { countWhere, groupBy } from './statistics';
+
+/** A range of a row's text that holds chords instead of lyrics. */
+export interface InlineRange {
+  start: number;
+  end: number;
+  tokens: string[];
+}
+
+const SQUARE_BRACKET_PATTERN = /\[([^[\]]{1,60})\]/g;
+const PARENTHESIS_PATTERN = /\(((?:[^()]|\([^()]{1,8}\)){1,40})\)/g;
+/** A token that starts like a chord and is no plain word. It is kept as a chord, so that Review points at it. */
+const MISSPELLED_CHORD_PATTERN = /^[A-H](?![a-z]{2,}$)\S{0,12}$/;
+const MIN_PARENTHESIZED_CHORD_COUNT = 2;
+const MIN_STYLED_CHORD_COUNT = 3;
+const MIN_STYLED_CHORD_SHARE = 0.8;
+
+function findBracketedRanges(text: string, pattern: RegExp, readContent: (content: string) => Token[]): InlineRange[] {
+  const ranges: InlineRange[] = [];
+  for (const { 0: bracketedText, 1: content = '', index } of text.matchAll(pattern)) {
+    const tokens = readContent(content).map((token) => token.text);
+    if (tokens.length > 0) ranges.push({ start: index, end: index + bracketedText.length, tokens });
+  }
+  return ranges;
+}
+
+function findSquareBracketRanges({ text }: Row, reader: ChordReader): InlineRange[] {
+  if (!text.includes('[')) return [];
+  return findBracketedRanges(text, SQUARE_BRACKET_PATTERN, (content) => {
+    const tokens = rereadWords(tokenizeRow(content, reader), reader);
+    const wordCount = countTokens(tokens, 'word');
+    return wordCount <= countTokens(tokens, 'chord') || MISSPELLED_CHORD_PATTERN.test(content) ? tokens : [];
+  });
+}
+
+function findParenthesisRanges({ text }: Row, reader: ChordReader): InlineRange[] {
+  if (!text.includes('(')) return [];
+  return findBracketedRanges(text, PARENTHESIS_PATTERN, (content) => {
+    const tokens = tokenizeRow(content, reader);
+    return countTokens(tokens, 'chord') > 0 && countTokens(tokens, 'word') === 0 ? tokens : [];
+  });
+}
+
+interface StyledWord extends InlineRange {
+  rowIndex: number;
+  styleKey: string;
+  isChord: boolean;
+}
+
+/** Lists the words of a row that are printed in another style than its lyrics, as raised or colored chords are. */
+function listStyledWords(row: Row, rowIndex: number, reader: ChordReader): StyledWord[] {
+  const { text, boxes = [] } = row;
+  const mainBox = getMainBox(row);
+  const isStyled = (index: number) => {
+    const box = boxes[index];
+    return box !== undefined && mainBox !== undefined && text[index] !== ' ' && !hasSameStyle(box, mainBox);
+  };
+  const words: StyledWord[] = [];
+  for (let start = 0; start < boxes.length; start++) {
+    if (!isStyled(start)) continue;
+    let end = start + 1;
+    while (isStyled(end)) end++;
+    const tokens = reader.readChordRowWord(text.slice(start, end));
+    if (tokens.some(({ kind }) => kind !== 'marker')) {
+      const isChord = isChordRow(tokens);
+      words.push({
+        start,
+        end,
+        tokens: tokens.map((token) => token.text),
+        rowIndex,
+        styleKey: getStyleKey(boxes[start]),
+        isChord,
+      });
+    }
+    start = end;
+  }
+  return words;
+}
+
+function findStyledRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReader): InlineRange[][] {
+  const words = rows.flatMap((row, rowIndex) => (isLyricRow[rowIndex] ? listStyledWords(row, rowIndex, reader) : []));
+  const chordStyleKeys = new Set<string>();
+  for (const [styleKey, styleWords] of groupBy(words, (word) => word.styleKey)) {
+    const chordCount = countWhere(styleWords, (word) => word.isChord);
+    if (chordCount >= Math.max(MIN_STYLED_CHORD_COUNT, styleWords.length * MIN_STYLED_CHORD_SHARE))
+      chordStyleKeys.add(styleKey);
+  }
+  const chordWords = words.filter((word) => word.isChord && chordStyleKeys.has(word.styleKey));
+  const wordsByRow = groupBy(chordWords, (word) => word.rowIndex);
+  return rows.map((_, rowIndex) => wordsByRow.get(rowIndex) ?? []);
+}
+
+/**
+ * Finds the chords that stand within the lyrics, for each row. A song marks them in one way: with square brackets,
+ * with parentheses or with their own style. The way that the lyric rows use most is taken.
+ */
+export function findInlineRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReader): InlineRange[][] {
+  const countInLyrics = (rangesByRow: InlineRange[][]) =>
+    rangesByRow.reduce((count, ranges, index) => count + (isLyricRow[index] ? ranges.length : 0), 0);
+  const bracketed = rows.map((row) => findSquareBracketRanges(row, reader));
+  const parenthesized = rows.map((row) => findParenthesisRanges(row, reader));
+  const bracketedCount = countInLyrics(bracketed);
+  if (countInLyrics(parenthesized) >= Math.max(MIN_PARENTHESIZED_CHORD_COUNT, bracketedCount + 1)) {
+    return parenthesized.map((ranges, index) => (ranges.length > 0 ? ranges : (bracketed[index] ?? [])));
+  }
+  if (bracketedCount >= MIN_STYLED_CHORD_COUNT) return bracketed;
+  const styled = findStyledRanges(rows, isLyricRow, reader);
+  return bracketedCount > countInLyrics(styled) ? bracketed : styled;
+}
+
+/**
+ * Finds the chords that are typed without brackets before or after the words of a row: `lift the lamp   G C D`.
+ * A lone chord needs a wide gap and a name that is no word.
+ */
+export function findEdgeRanges({ text }: Row, tokens: Token[]): InlineRange[] {
+  const firstWordIndex = tokens.findIndex(({ kind }) => kind === 'word');
+  const lastWordIndex = tokens.findLastIndex(({ kind }) => kind === 'word');
+  return [tokens.slice(0, Math.max(0, firstWordIndex)), tokens.slice(lastWordIndex + 1)].flatMap(
+    (edgeTokens, edgeIndex) => {
+      const chords = edgeTokens.filter(({ kind }) => kind === 'chord');
+      const [firstChord] = chords;
+      const end = edgeTokens.at(-1)?.end;
+      if (!firstChord || end === undefined) return [];
+      const start = edgeIndex === 0 ? 0 : firstChord.start;
+      const isSetApart = edgeIndex === 0 ? text.startsWith('  ', end) : text.endsWith('  ', start);
+      const isUnmistakable = chords.some((chord) =>
+        /^\(?[A-H](?:.*[\d#/]|(?<![AE])m$)/.test(text.slice(chord.start, chord.end)),
+      );
+      const evidenceCount = Number(isSetApart) + Number(isUnmistakable) + Number(chords.length > 1);
+      const rangeTokens = edgeTokens.filter((token) => token.start >= start).map((token) => token.text);
+      return evidenceCount >= 2 || (isSetApart && edgeIndex === 1 && /^[B-G]$/.test(text.slice(start)))
+        ? [{ start, end, tokens: rangeTokens }]
+        : [];
+    },
+  );
+}

@@ -1,0 +1,76 @@
+/** The fields that a chart prints, as written. `createImportedSong` validates them. */
+export interface SongFields {
+  title?: string;
+  artist?: string;
+  /** A writer's credit. It stands in for a missing artist. */
+  author?: string;
+  key?: string;
+  capo?: string;
+  tempo?: string;
+  timeSignature?: string;
+  copyright?: string;
+}
+
+export interface MetadataRow {
+  fields: SongFields;
+  /** The row's text without its key, capo, tempo and time signature. */
+  remainder: string;
+}
+
+const SEPARATOR = String.raw`\s*(?:[:=–-]\s*)?`;
+const NOTE = '(?:Do|R[eé]|Mi|Fa|Sol|La|Si|[A-H](?:is|es|s)?)';
+const KEY_VALUE = String.raw`${NOTE}(?:[#b♯♭]|[ -](?:flat|sharp))?(?:[ -]?(?:major|minor|maj|min|dur|moll|ma[yi]or|menor|maggiore|minore|majeur|mineur)|mi|m|-)?`;
+const KEY_NAME = '(?:original )?(?:key(?: of)?|tom|tono|tonalidade?|tonalit[àé]|tonart|toonsoort)';
+const CAPO_NAME = '(?:capo(?:traste|tasto|dastre)?|kapo(?:daster)?|cejilla)';
+const CAPO_VALUE = String.raw`(?:(?:on|at|in|na|no|en|al|el|im|fret|traste|bund) ){0,3}(\d{1,2}|[IVX]{1,4}(?!\p{L})|none|no)(?:st|nd|rd|th|[ªº°.]|e)?(?: (?:fret|casa|traste|tasto|bund|case))?`;
+
+function createFieldPattern(source: string): RegExp {
+  return new RegExp(String.raw`(?<![\p{L}\d/])(?:${source})(?![\p{L}\d#/])`, 'iu');
+}
+
+const INLINE_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
+  ['key', createFieldPattern(String.raw`${KEY_NAME}(?!\p{L})${SEPARATOR}\[?(${KEY_VALUE})`)],
+  ['capo', createFieldPattern(`${CAPO_NAME}${SEPARATOR}${CAPO_VALUE}|(no|sem|sin) ${CAPO_NAME}`)],
+  ['tempo', createFieldPattern(String.raw`(?:tempo|bpm|[♩♪])${SEPARATOR}(\d{2,3})(?:\.\d+)?(?: ?bpm)?|(\d{2,3}) ?bpm`)],
+  [
+    'timeSignature',
+    createFieldPattern(
+      String.raw`(?:(?:time(?: signature)?|meter|takt|comp[aá]s(?:so)?|tempo)${SEPARATOR})?((?:[2-9]|12)/(?:2|4|8|16))(?: time)?`,
+    ),
+  ],
+];
+const AUTHOR_ROLE = '(?:words|music|lyrics|written|composed)';
+const ROW_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
+  ['title', /^(?:title|song|t[ií]tulo|titre|titel|titolo)\s*:\s*(.+)/i],
+  ['artist', /^(?:artist[ae]?|band|int[eé]rprete?|interpret|performer)\s*:\s*(.+)/i],
+  ['author', new RegExp(String.raw`^${AUTHOR_ROLE}(?: ?(?:and|&|/) ?${AUTHOR_ROLE})?(?: by:? |\s*:\s*)(.+)`, 'i')],
+  ['author', /^(?:author|composer|autore?|auteur|composi[cç][aã]o(?: de)?)\s*:\s*(.+)/i],
+  ['copyright', /^copyright\s*:\s*(.+)/i],
+  ['copyright', /^((?:©|copyright\b|\(c\) ?(?:19|20)\d\d).*)/i],
+];
+const FIELD_HINT_PATTERN = /\d|key|to[mno]|[ck]apo|cejilla/i;
+const REMAINDER_PUNCTUATION_PATTERN = /\(\s*\)|\[\s*\]|^[\s|·•,;:\]–-]+|[\s|·•,;:[–-]+$/g;
+const MAX_METADATA_ROW_LENGTH = 300;
+
+/** Reads the song fields in one row, such as `Key: G | Tempo: 72`. Returns null for a row without any. */
+export function parseMetadataRow(text: string): MetadataRow | null {
+  let remainder = text.trim();
+  if (remainder.length > MAX_METADATA_ROW_LENGTH) return null;
+  const fields: SongFields = {};
+  for (const [name, pattern] of FIELD_HINT_PATTERN.test(remainder) ? INLINE_FIELD_PATTERNS : []) {
+    const match = pattern.exec(remainder);
+    const value = match?.[1] ?? match?.[2];
+    // `the key of a door` and `tom a` are lyrics: an unlabeled lowercase note is a word.
+    if (!match || !value || (name === 'key' && /^[a-z]+$/.test(value) && !match[0].includes(':'))) continue;
+    fields[name] = value;
+    remainder = remainder.replace(match[0], '');
+  }
+  if (Object.keys(fields).length > 0) {
+    remainder = remainder.replace(REMAINDER_PUNCTUATION_PATTERN, '').replace(REMAINDER_PUNCTUATION_PATTERN, '');
+  }
+  for (const [name, pattern] of ROW_FIELD_PATTERNS) {
+    const value = pattern.exec(remainder)?.[1];
+    if (value) return { fields: { ...fields, [name]: value }, remainder: '' };
+  }
+  return Object.keys(fields).length > 0 ? { fields, remainder } : null;
+}

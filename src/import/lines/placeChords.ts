@@ -1,0 +1,57 @@
+import type { PlacedChord } from '../../song/line';
+import type { Token } from './chordReader';
+import { getLeft, getRight, type Row } from './row';
+
+/** A chord that starts this close before a letter is on that letter: both have side bearings and rounding errors. */
+const LEFT_EDGE_TOLERANCE_EM = 0.12;
+/** A chord name this far above its lyric is centered on a diagram, whose left edge marks the syllable. */
+const MIN_DIAGRAM_HEIGHT_EM = 3;
+const MAX_DIAGRAM_INSET_EM = 1.6;
+const AVERAGE_CHARACTER_WIDTH_EM = 0.5;
+
+/** The lyric with a box for each character, and the chords above it. */
+export interface PlacedRow extends Row {
+  chords: PlacedChord[];
+}
+
+/** Pads the lyric with spaces on the left, so that the chords that come before its first word keep their place. */
+function padToPosition(lyricRow: Row, left: number, minSpaceCount: number): Row {
+  const firstBox = lyricRow.boxes?.[0];
+  if (!firstBox || minSpaceCount === 0) return lyricRow;
+  const distance = firstBox.x - left;
+  const spaceCount = Math.max(minSpaceCount, Math.round(distance / (firstBox.fontSize * AVERAGE_CHARACTER_WIDTH_EM)));
+  const width = distance / spaceCount;
+  const spaces = Array.from({ length: spaceCount }, (_, index) => ({ ...firstBox, x: left + index * width, width }));
+  return { ...lyricRow, text: ' '.repeat(spaceCount) + lyricRow.text, boxes: [...spaces, ...(lyricRow.boxes ?? [])] };
+}
+
+function findDiagramIndex(row: Row, index: number, left: number, fontSize: number): number {
+  const wordStart = row.text.lastIndexOf(' ', index) + 1;
+  return wordStart <= index && left - getLeft(row, wordStart) <= fontSize * MAX_DIAGRAM_INSET_EM ? wordStart : index;
+}
+
+/** Attaches each token of `chordRow` to the character of `lyricRow` under its left edge. */
+export function placeChords(chordRow: Row, tokens: Token[], lyricRow: Row): PlacedRow {
+  const fontSize = lyricRow.boxes?.[0]?.fontSize;
+  if (fontSize === undefined)
+    return { ...lyricRow, chords: tokens.map(({ start, text }) => ({ pos: start, chord: text })) };
+
+  const lefts = tokens.map(({ start }) => getLeft(chordRow, start));
+  const characterWidth = fontSize * AVERAGE_CHARACTER_WIDTH_EM;
+  const leadingCount = lefts.filter((left) => left < getLeft(lyricRow, 0) - characterWidth / 2).length;
+  const row = padToPosition(lyricRow, lefts[0] ?? 0, leadingCount);
+  const hasDiagrams = (lyricRow.gapAbove ?? 0) > fontSize * MIN_DIAGRAM_HEIGHT_EM;
+  const { length } = row.text;
+  let index = 0;
+  let minTrailingPos = length;
+  const chords = tokens.map(({ text }, tokenIndex) => {
+    const left = lefts[tokenIndex] ?? 0;
+    while (index < length && getRight(row, index) <= left + fontSize * LEFT_EDGE_TOLERANCE_EM) index++;
+    if (index < length) return { pos: hasDiagrams ? findDiagramIndex(row, index, left, fontSize) : index, chord: text };
+    const isAfterSpace = left - getRight(row, length - 1) > characterWidth / 3;
+    const pos = Math.max(minTrailingPos, length + Number(isAfterSpace));
+    minTrailingPos = pos + text.length + 1;
+    return { pos, chord: text };
+  });
+  return { ...row, chords };
+}

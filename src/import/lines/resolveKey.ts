@@ -1,0 +1,58 @@
+import { parseChord, type Chord } from '../../music/chord';
+import { detectKey, getKeyFit } from '../../music/detectKey';
+import { transposeKey, type Key } from '../../music/key';
+import type { Notation } from '../../music/notation';
+import { parseNotatedChord } from '../../music/parseNotatedChord';
+import type { Line } from '../../song/line';
+import type { ImportedSong } from '../importResult';
+
+/** The chords contradict a key when this much less of them fit it than fit the detected key. */
+const MAX_FIT_DEFICIT = 0.3;
+
+/** Parses a key as charts print it: `F#m`, `Bb major`, `E flat`, `h-Moll`, `Re-`. */
+export function parsePrintedKey(text: string, notation: Notation): Key | null {
+  const chordText = text
+    .trim()
+    .replace(/[ -]flat/i, 'b')
+    .replace(/[ -]sharp/i, '#')
+    .replace(/[ -]?(?:minore?|moll|menor|mineur)$/i, 'm')
+    .replace(/[ -]?(?:major|maj|dur|ma[yi]or|maggiore|majeur)$/i, '');
+  const isGerman = notation === 'german' || /dur$|moll$/i.test(text);
+  const capitalizedText = chordText.charAt(0).toUpperCase() + chordText.slice(1);
+  const chord =
+    (isGerman ? null : parseNotatedChord(capitalizedText, 'latin')) ?? parseNotatedChord(chordText, 'german');
+  if (!chord || chord.bass || !/^(?:m|mi|min|-)?$/.test(chord.suffix)) return null;
+  return { tonic: chord.root, mode: chord.suffix === '' ? 'major' : 'minor' };
+}
+
+function listChords(lines: Line[]): Chord[] {
+  const chordsByToken = new Map<string, Chord | null>();
+  const chords: Chord[] = [];
+  for (const line of lines) {
+    for (const { chord: token } of line.chords) {
+      if (!chordsByToken.has(token)) chordsByToken.set(token, parseChord(token));
+      const chord = chordsByToken.get(token);
+      if (chord) chords.push(chord);
+    }
+  }
+  return chords;
+}
+
+/**
+ * Returns the key of the chords in `lines`. The printed key wins unless the chords contradict it. A chart with a
+ * capo may print the sounding key, in which case the chords are `capo` semitones lower.
+ */
+export function resolveKey(
+  lines: Line[],
+  printedKey: Key | null,
+  capo: number,
+): { key: Key; keySource: ImportedSong['keySource'] } {
+  const chords = listChords(lines);
+  const detectedKey = detectKey(chords);
+  if (!printedKey) return { key: detectedKey, keySource: 'detected' };
+  const detectedFit = getKeyFit(chords, detectedKey);
+  const shapeKey = transposeKey(printedKey, -capo);
+  const key = getKeyFit(chords, shapeKey) > getKeyFit(chords, printedKey) ? shapeKey : printedKey;
+  const isContradicted = detectedFit - getKeyFit(chords, key) > MAX_FIT_DEFICIT;
+  return isContradicted ? { key: detectedKey, keySource: 'detected' } : { key, keySource: 'printed' };
+}

@@ -1,0 +1,31 @@
+/** The value below which `fraction` of `values` lie. Undefined for no values. */
+export function getQuantile(values: number[], fraction: number): number | undefined {
+  return [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) * fraction)];
+}
+
+export function countWhere<Item>(items: readonly Item[], predicate: (item: Item, index: number) => boolean): number {
+  return items.reduce((count, item, index) => count + Number(predicate(item, index)), 0);
+}
+
+/** Groups `items` by key. Keys and the items of each key keep their order. */
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** The first of the items with the highest score. */
+export function findMaximum<Item>(items: Iterable<Item>, getScore: (item: Item) => number): Item | undefined {
+  let bestItem: Item | undefined;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = getScore(item);
+    if (score > bestScore) [bestItem, bestScore] = [item, score];
+  }
+  return bestItem;
+}
