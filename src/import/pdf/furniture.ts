@@ -1,0 +1,104 @@
+import { parseMetadataRow } from '../lines/metadata';
+import { parseSectionLabel } from '../lines/sectionLabel';
+import { groupBy } from '../lines/statistics';
+import type { ChordWordTest } from './chordWords';
+import { findSegments, type Segment } from './segments';
+import type { Word } from './words';
+
+export interface WordPage {
+  height: number;
+  /** Ordered from the top. */
+  words: Word[];
+}
+
+/** Headers and footers lie within this share of the page's height from its edge. */
+const MARGIN_HEIGHT_SHARE = 0.15;
+const FOOTER_HEIGHT_SHARE = 0.1;
+const SEGMENT_MAX_GAP_EM = 1.5;
+/** The gap that sets a header or footer apart from the song. */
+const MIN_MARGIN_GAP_EM = 2;
+const SMALL_PRINT_MAX_SIZE_RATIO = 0.93;
+const PAGE_NUMBER_PATTERN = /^[-–— ]*\d{1,3}[-–— ]*$/;
+const PAGE_LABEL_PATTERN =
+  /^(?:(?:page|p[aá]gina|pág|pag|seite|p)[.:]? ?\d{1,3}(?: ?(?:\/|of|de|di|von|sur) ?\d{1,3})?|\d{1,3} (?:of|de|di|von|sur) \d{1,3})$/i;
+/** What browsers print in the margins: the address, the date and `1/2`. */
+const PRINT_STAMP_PATTERN = /^(?:https?:|file:|www\.)\S+$|^\d{1,4}[./-]\d{1,2}[./-]\d{1,4}\b/;
+
+interface MarginSegment extends Segment {
+  pageIndex: number;
+  isFooter: boolean;
+  /** Whether nothing is nearer to the page's edge. */
+  isOutermost: boolean;
+  /** Whether a gap separates it, with the rest of the margin, from the song. */
+  isSetApart: boolean;
+}
+
+/** Lists the segments in one margin, from the edge inwards, up to the first chord. */
+function listMarginSegments(
+  page: WordPage,
+  pageIndex: number,
+  isFooter: boolean,
+  bodyFontSize: number,
+  isChordWord: ChordWordTest,
+): MarginSegment[] {
+  const getDepth = (y: number) => (isFooter ? page.height - y : y);
+  const maxDepth = page.height * MARGIN_HEIGHT_SHARE;
+  const minGap = bodyFontSize * MIN_MARGIN_GAP_EM;
+  const nearWords = page.words.filter(({ y }) => getDepth(y) < maxDepth + minGap);
+  const segments = findSegments(nearWords, SEGMENT_MAX_GAP_EM).sort((a, b) => getDepth(a.y) - getDepth(b.y));
+  const depths = segments.map(({ y }) => getDepth(y));
+  const firstGapIndex = depths.findIndex((depth, index) => (depths[index + 1] ?? Infinity) - depth >= minGap);
+  const isChordSegment = ({ words }: Segment) =>
+    words.every(({ text }) => isChordWord(text)) || words.some(({ text }) => text.startsWith('[') && isChordWord(text));
+  const chordDepth = depths[segments.findIndex(isChordSegment)] ?? Infinity;
+  // In a footer the row nearer to the edge than a chord is its lyric.
+  const songDepth = isFooter ? chordDepth - minGap : chordDepth - 1;
+  return segments.flatMap((segment, index) => {
+    const depth = depths[index] ?? 0;
+    const isOutermost = depth - (depths[0] ?? 0) < segment.fontSize / 2;
+    return depth < Math.min(maxDepth, songDepth)
+      ? { ...segment, pageIndex, isFooter, isOutermost, isSetApart: index <= firstGapIndex }
+      : [];
+  });
+}
+
+function isFurnitureByItself(segment: MarginSegment, page: WordPage, pageCount: number, bodyFontSize: number): boolean {
+  const { text, fontSize, y, isFooter, isOutermost, isSetApart, pageIndex } = segment;
+  if (
+    PAGE_LABEL_PATTERN.test(text) ||
+    (isOutermost && (PRINT_STAMP_PATTERN.test(text) || text === `${pageIndex + 1}/${pageCount}`))
+  )
+    return true;
+  if (PAGE_NUMBER_PATTERN.test(text)) return isOutermost && (isFooter || isSetApart);
+  const isInFooter = isFooter && isSetApart && y > page.height * (1 - FOOTER_HEIGHT_SHARE);
+  return isInFooter && fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO && !parseMetadataRow(text);
+}
+
+/** Of a text that repeats at one position, the first page keeps a header, which may be the title, and any field. */
+function findRunningSegments(segments: MarginSegment[], pageCount: number, bodyFontSize: number): MarginSegment[] {
+  const groups = groupBy(segments, ({ text, y }) => `${Math.round(y / 2)}|${text.replace(/\d+/g, '#')}`);
+  return [...groups.values()].flatMap((group) => {
+    const [first] = group;
+    const repeatCount = new Set(group.map(({ pageIndex }) => pageIndex)).size;
+    if (!first || repeatCount < Math.max(2, (pageCount - 1) / 2) || parseSectionLabel(first.text) !== null) return [];
+    // A refrain can end two pages by chance, but it is in the body size and follows its stanza closely.
+    if (first.fontSize === bodyFontSize && !group.every(({ isSetApart }) => isSetApart)) return [];
+    if (parseMetadataRow(first.text)) return [];
+    return first.isFooter ? group : group.filter(({ pageIndex }) => pageIndex > 0);
+  });
+}
+
+/** Removes page numbers, print stamps, and running headers and footers. Returns the remaining words of each page. */
+export function removeFurniture(pages: WordPage[], bodyFontSize: number, isChordWord: ChordWordTest): Word[][] {
+  const segments = pages.flatMap((page, pageIndex) =>
+    [false, true].flatMap((isFooter) => listMarginSegments(page, pageIndex, isFooter, bodyFontSize, isChordWord)),
+  );
+  const furniture = [
+    ...segments.filter((segment) =>
+      isFurnitureByItself(segment, pages[segment.pageIndex] as WordPage, pages.length, bodyFontSize),
+    ),
+    ...findRunningSegments(segments, pages.length, bodyFontSize),
+  ];
+  const removedWords = new Set(furniture.flatMap(({ words }) => words));
+  return pages.map(({ words }) => words.filter((word) => !removedWords.has(word)));
+}

@@ -1,0 +1,125 @@
+import type { CharacterBox, Row } from '../lines/row';
+import { countWhere, findMaximum, getQuantile } from '../lines/statistics';
+import { PICTOGRAM_TEXT } from './normalizeGlyphs';
+import { groupByBaseline, MAX_SCRIPT_OFFSET_EM, MIN_SPACE_WIDTH_EM, type Word } from './words';
+
+const MAX_SCRIPT_OVERLAP_EM = 0.3;
+const MIN_LETTER_SPACED_LENGTH = 4;
+const MAX_LETTER_SPACING_EM = 0.5;
+/** Bounds the spaces that stand for one gap, whatever the page's size. */
+const MAX_GAP_SPACE_COUNT = 120;
+const MIN_CHARACTER_WIDTH_EM = 0.3;
+
+interface Baseline {
+  words: Word[];
+  y: number;
+  fontSize: number;
+}
+
+function createBaseline(words: Word[]): Baseline {
+  const { y, fontSize } = findMaximum(words, (word) => word.fontSize) as Word;
+  return { words, y, fontSize };
+}
+
+function mergeWords(a: Baseline, b: Baseline): Word[] {
+  return [...a.words, ...b.words].sort((first, second) => first.left - second.left);
+}
+
+/** Two baselines are one row when they are close and their words interlock, as a chord and its superscript do. */
+function isSameRow(upper: Baseline, lower: Baseline): boolean {
+  const fontSize = Math.max(upper.fontSize, lower.fontSize);
+  if (lower.y - upper.y > fontSize * MAX_SCRIPT_OFFSET_EM) return false;
+  const words = mergeWords(upper, lower);
+  const isOverlapping = (word: Word, next?: Word) =>
+    next !== undefined &&
+    word.right - next.left > fontSize * MAX_SCRIPT_OVERLAP_EM &&
+    Math.abs(word.y - next.y) > fontSize * 0.2 &&
+    Math.max(word.fontSize, next.fontSize) > 0.85 * fontSize;
+  return !words.some((word, index) => isOverlapping(word, words[index + 1]));
+}
+
+function mergeScriptBaselines(baselines: Baseline[]): Baseline[] {
+  const merged: Baseline[] = [];
+  baselines.forEach((baseline, index) => {
+    const [previous, next] = [merged.at(-1), baselines[index + 1]];
+    const isNearerToNext =
+      previous && next && next.y - baseline.y < baseline.y - previous.y && isSameRow(baseline, next);
+    if (previous && !isNearerToNext && isSameRow(previous, baseline))
+      merged[merged.length - 1] = createBaseline(mergeWords(previous, baseline));
+    else merged.push(baseline);
+  });
+  return merged;
+}
+
+/** The smallest gap that is a space. In a letter-spaced heading it exceeds the gaps between the letters. */
+function getMinSpaceWidth({ words, fontSize }: Baseline): number {
+  const letters = words.filter(({ glyphs }) => glyphs.length === 1);
+  const isHeading =
+    letters.length >= Math.max(MIN_LETTER_SPACED_LENGTH, words.length * 0.8) &&
+    countWhere(letters, ({ text }) => /[^\P{L}A-Ha-h]/u.test(text)) > 1;
+  const letterSpacing = isHeading
+    ? (getQuantile(
+        words.slice(1).map((word, index) => word.left - (words[index] as Word).right),
+        0.5,
+      ) ?? 0)
+    : 0;
+  return Math.max(
+    fontSize * MIN_SPACE_WIDTH_EM,
+    letterSpacing < fontSize * MAX_LETTER_SPACING_EM ? letterSpacing * 1.5 : 0,
+  );
+}
+
+/** Writes a gap as the number of average characters that fit in it, so that tablature and grids keep their shape. */
+function createRow(baseline: Baseline): Row {
+  const { words, fontSize } = baseline;
+  const glyphCount = words.reduce((count, word) => count + word.glyphs.length, 0);
+  const inkWidth = words.reduce((width, word) => width + word.right - word.left, 0);
+  const characterWidth = Math.max(inkWidth / glyphCount, fontSize * MIN_CHARACTER_WIDTH_EM);
+  const minSpaceWidth = getMinSpaceWidth(baseline);
+  const boxes: CharacterBox[] = [];
+  let text = '';
+  let right = Infinity;
+  for (const word of words) {
+    const gap = word.left - right;
+    const previousBox = boxes.at(-1);
+    if (
+      previousBox &&
+      gap >= (word.followsSpace ? minSpaceWidth / 2 : minSpaceWidth * Math.min(1, word.fontSize / fontSize))
+    ) {
+      const spaceCount = Math.min(MAX_GAP_SPACE_COUNT, Math.max(1, Math.round(gap / characterWidth)));
+      const { font, color } = previousBox;
+      const width = gap / spaceCount;
+      for (let index = 0; index < spaceCount; index++) {
+        boxes.push({
+          x: right + index * width,
+          width,
+          fontSize: previousBox.fontSize,
+          font,
+          color,
+          isGap: !word.followsSpace,
+        });
+      }
+      text += ' '.repeat(spaceCount);
+    }
+    for (const glyph of word.glyphs) {
+      const { length } = glyph.text;
+      if (length === 1) boxes.push(glyph);
+      else
+        for (let index = 0; index < length; index++)
+          boxes.push({ ...glyph, x: glyph.x + (index * glyph.width) / length, width: glyph.width / length });
+    }
+    text += word.text;
+    right = previousBox ? Math.max(right, word.right) : word.right;
+  }
+  return { text, boxes };
+}
+
+/** Turns the words of one column into rows, from the top. */
+export function createRows(words: Word[]): Row[] {
+  const textWords = words.filter(({ text }) => text.replaceAll(PICTOGRAM_TEXT, '') !== '');
+  const baselines = mergeScriptBaselines(groupByBaseline(textWords).map(createBaseline));
+  return baselines.map((baseline, index) => {
+    const previous = baselines[index - 1];
+    return previous ? { ...createRow(baseline), gapAbove: baseline.y - previous.y } : createRow(baseline);
+  });
+}
