@@ -1,0 +1,55 @@
+import { unescapeText } from '../../export/chordProSyntax';
+import { createChordLyricLine, type Line, type PlacedChord } from '../../song/line';
+
+/** How a song's brackets and the words around them are read. */
+export interface BracketSyntax {
+  /** Returns the tokens that the unescaped content of one pair of brackets puts in the chord row. */
+  readBracket(content: string): string[];
+  /** Whether a word outside brackets belongs in the chord row of a line that has no lyric. */
+  isChordRowWord(word: string): boolean;
+}
+
+/** An escape sequence, which is skipped, or a pair of brackets. */
+const BRACKET_PATTERN = /\\.|\[([^[\]\\]*(?:\\.[^[\]\\]*)*)\]/g;
+const WORD_PATTERN = /\S+/g;
+
+/** A token's column is where it stands once the brackets are removed, and at least one space after the previous. */
+function createChordLine(text: string, bracketedTokens: PlacedChord[]): Line {
+  const chords: PlacedChord[] = [];
+  let textIndex = 0;
+  let column = 0;
+  function addToken(index: number, chord: string, textLength: number): void {
+    const pos = column + Math.max(index - textIndex, chords.length > 0 ? 1 : 0);
+    chords.push({ pos, chord });
+    column = pos + chord.length;
+    textIndex = index + textLength;
+  }
+  function addWords(endIndex: number): void {
+    const startIndex = textIndex;
+    for (const { 0: word, index } of text.slice(startIndex, endIndex).matchAll(WORD_PATTERN)) {
+      addToken(startIndex + index, word, word.length);
+    }
+  }
+  for (const { pos, chord } of bracketedTokens) {
+    addWords(pos);
+    addToken(pos, chord, 0);
+  }
+  addWords(text.length);
+  return createChordLyricLine('', chords);
+}
+
+/** Lifts the bracketed tokens out of `sourceText`. Each lands on the character that follows it. */
+export function parseBracketLine(sourceText: string, syntax: BracketSyntax): Line {
+  const chords: PlacedChord[] = [];
+  let text = '';
+  let index = 0;
+  for (let match = BRACKET_PATTERN.exec(sourceText); match; match = BRACKET_PATTERN.exec(sourceText)) {
+    if (match[1] === undefined) continue;
+    text += unescapeText(sourceText.slice(index, match.index));
+    for (const chord of syntax.readBracket(unescapeText(match[1]))) chords.push({ pos: text.length, chord });
+    index = match.index + match[0].length;
+  }
+  text += unescapeText(sourceText.slice(index));
+  const isChordLine = chords.length > 0 && text.split(' ').every((word) => word === '' || syntax.isChordRowWord(word));
+  return isChordLine ? createChordLine(text, chords) : createChordLyricLine(text.trimEnd(), chords);
+}

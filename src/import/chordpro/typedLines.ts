@@ -1,0 +1,123 @@
+import { unescapeText } from '../../export/chordProSyntax';
+import { createTextLine, type Line } from '../../song/line';
+import { assembleLines } from '../lines/assembleLines';
+import type { ChordReader } from '../lines/chordReader';
+import { classifyRows } from '../lines/classifyRows';
+import { extractHeader } from '../lines/header';
+import { parseMetadataRow, type SongFields } from '../lines/metadata';
+import { refineRoles } from '../lines/refineRoles';
+import { parseLabelPrefix, parseSectionLabel } from '../lines/sectionLabel';
+import { createRows } from '../text/createRows';
+import { parseBracketLine, type BracketSyntax } from './bracketLine';
+import type { SourceLine } from './sourceSong';
+import { createTypedSyntax } from './typedSyntax';
+
+/** A line of the song, and the source line that decides its environment and transposition. */
+export interface TypedLine {
+  line: Line;
+  source: SourceLine;
+}
+
+interface SongContext {
+  reader: ChordReader;
+  syntax: BracketSyntax;
+  /** Grows by the fields that comments and plain rows give. */
+  fields: SongFields;
+}
+
+const STANZA_BREAK = createTextLine('lyric', '');
+const MARKUP_PATTERN = /<\/?(?:[bius]|tt|big|small|su[bp]|span)(?: [^<>]*)?>/g;
+const BRACKETED_NAME_PATTERN = /^\(([^()]+)\)$/;
+
+function removeMarkup(text: string): string {
+  return text.includes('<') ? text.replace(MARKUP_PATTERN, '') : text;
+}
+
+function isPlain({ role, text }: SourceLine): boolean {
+  return role === 'text' && !text.includes('[');
+}
+
+/** Rows without brackets may be labels, tablature or chords over lyrics, as in a plain-text chart. */
+function readPlainRows(texts: string[], isHead: boolean, context: SongContext): Line[] {
+  if (texts.every((text) => text.trim() === '')) return [STANZA_BREAK];
+  let rows = classifyRows(createRows(texts.map((text) => unescapeText(removeMarkup(text)))), context.reader);
+  if (isHead) {
+    // Text that runs into the first line with chords is a lyric, not a title.
+    const mayHaveTitle = rows.some(({ kind }, index) => kind !== 'text' && rows[index - 1]?.kind === 'text');
+    const header = extractHeader(rows, mayHaveTitle ? context.fields : { title: '', ...context.fields });
+    context.fields = header.fields;
+    rows = header.bodyRows;
+  }
+  const getBreaks = (text?: string) => (text?.trim() === '' ? [STANZA_BREAK] : []);
+  return [...getBreaks(texts[0]), ...assembleLines(refineRoles(rows, context.reader)), ...getBreaks(texts.at(-1))];
+}
+
+function readBracketedText(sourceText: string, { syntax }: SongContext): Line[] {
+  const text = removeMarkup(sourceText).trimStart();
+  const line = parseBracketLine(text, syntax);
+  const soleToken = line.type === 'chord' && line.chords.length === 1 ? line.chords[0]?.chord : undefined;
+  if (soleToken !== undefined && !text.startsWith('[*')) {
+    const name = parseSectionLabel(text) ?? (text.includes('(') ? null : BRACKETED_NAME_PATTERN.exec(soleToken)?.[1]);
+    if (name) return [createTextLine('section', name)];
+  }
+  const prefix = /^[^\]]{2,32}:|^\[[^\]]{4}/.test(text) && line.type !== 'chord' ? parseLabelPrefix(text) : null;
+  if (!prefix) return [line];
+  return [createTextLine('section', prefix.label), parseBracketLine(text.slice(prefix.length).trimStart(), syntax)];
+}
+
+/** A comment may be a section label, a field such as "Capo 2", or hold chords that must transpose. */
+function readComment(sourceText: string, context: SongContext): Line[] {
+  const text = unescapeText(removeMarkup(sourceText));
+  const label = parseSectionLabel(text);
+  if (label !== null) return [createTextLine('section', label)];
+  const metadata = parseMetadataRow(text);
+  if (metadata?.remainder === '' && Object.keys(metadata.fields).every((name) => !(name in context.fields))) {
+    context.fields = { ...metadata.fields, ...context.fields };
+    return [];
+  }
+  if (/\[[A-H][^\] ]*\]/.test(sourceText)) return readBracketedText(sourceText, context);
+  const rows = classifyRows([{ text }], context.reader);
+  if (rows[0]?.kind === 'chords' && rows[0].tokens.length > 1) return assembleLines(rows);
+  return text === '' ? [] : [createTextLine('comment', text)];
+}
+
+function readMarkedLine({ role, text }: SourceLine, context: SongContext): Line[] {
+  switch (role) {
+    case 'boundary':
+      return [STANZA_BREAK];
+    case 'label':
+    case 'defaultLabel':
+    case 'recall':
+      return [createTextLine('section', unescapeText(removeMarkup(text)).replace(/:$/, ''))];
+    case 'comment':
+      return readComment(text, context);
+    case 'tab':
+      return [text.trim() === '' ? STANZA_BREAK : createTextLine('tab', text.trimEnd())];
+    case 'grid':
+      return [parseBracketLine(text.trim().replace(/[^\s[\]]+(?![^\s[]*\])/g, '[$&]'), context.syntax)];
+    case 'text':
+      return readBracketedText(text, context);
+  }
+}
+
+/** Reads ChordPro as people type it, where comments and plain rows often stand in for directives. */
+export function readTypedLines(
+  sourceLines: SourceLine[],
+  fields: SongFields,
+  reader: ChordReader,
+): { fields: SongFields; typedLines: TypedLine[] } {
+  const context = { reader, syntax: createTypedSyntax(reader), fields };
+  const typedLines: TypedLine[] = [];
+  let plainTexts: string[] = [];
+  let isHead = true;
+  sourceLines.forEach((source, index) => {
+    const nextSource = sourceLines[index + 1];
+    if (isPlain(source)) plainTexts.push(source.text);
+    if (isPlain(source) && nextSource && isPlain(nextSource)) return;
+    const lines = isPlain(source) ? readPlainRows(plainTexts, isHead, context) : readMarkedLine(source, context);
+    for (const line of lines) typedLines.push({ line, source });
+    plainTexts = [];
+    isHead &&= source.role === 'comment' || lines.every((line) => line === STANZA_BREAK);
+  });
+  return { fields: context.fields, typedLines };
+}
