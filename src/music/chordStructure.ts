@@ -70,11 +70,16 @@ function applyDegree(toneSet: ToneSet, match: RegExpMatchArray, suffix: string):
   const degree = Number(digits);
   const isParenthesized = suffix.slice(0, match.index).includes('(');
   const isAddedTone = keyword === 'add' || toneSet.has(6) || toneSet.has(7) || isParenthesized;
-  if (sign) toneSet.add(degree, sign === '#' ? 1 : -1);
-  else if (degree >= 7 && keyword === 'M') addExtension(toneSet, degree, 0);
+  // A raised seventh, as in `m+7`, is the major seventh.
+  const isMajorSeventh = (degree >= 7 && keyword === 'M' && !sign) || (degree === 7 && sign === '#');
+  if (isMajorSeventh) {
+    // It replaces the minor seventh that an earlier degree implied, as in `m9(maj7)`.
+    toneSet.remove(7);
+    addExtension(toneSet, degree, 0);
+  } else if (sign) toneSet.add(degree, sign === '#' ? 1 : -1);
   else if (degree === 7 || (degree > 7 && !isAddedTone)) addExtension(toneSet, degree, suffix.includes('°') ? -2 : -1);
   else if (degree === 5) {
-    if (suffix === '5') toneSet.remove(3);
+    if (/^\(?5/.test(suffix)) toneSet.remove(3);
   } else {
     // A bare 4 on a major chord is the Brazilian and Italian spelling of sus4.
     if (degree === 4 && keyword !== 'add' && toneSet.has(3, 0)) toneSet.remove(3);
