@@ -1,0 +1,36 @@
+import { Dialog } from '../../components/Dialog';
+import { formatCount } from '../../components/formatCount';
+import { showSaveError } from '../../components/showSaveError';
+import { useSetlistNamesForSong } from '../../hooks/setlists';
+import { useDeleteSong } from '../../hooks/songs';
+import type { SongSummary } from '../../song/song';
+
+function describeConsequences(setlistNames: string[]): string {
+  if (setlistNames.length === 0) return "This can't be undone.";
+  const quotedNames = setlistNames.map((name) => `“${name}”`).join(', ');
+  return `It also leaves ${formatCount(setlistNames.length, 'setlist')}: ${quotedNames}. This can't be undone.`;
+}
+
+export function DeleteSongDialog({ song, onClose }: { song: SongSummary; onClose: () => void }) {
+  const deleteSong = useDeleteSong();
+  const setlistNames = useSetlistNamesForSong(song.id);
+  if (setlistNames.isFetching) return null;
+
+  function confirmDeletion() {
+    deleteSong.mutateAsync(song.id).catch((error: unknown) => showSaveError("Couldn't delete the song", error));
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={`Delete “${song.title}”?`}
+      message={
+        setlistNames.data
+          ? describeConsequences(setlistNames.data)
+          : "It also leaves any setlist that holds it. This can't be undone."
+      }
+      actions={[{ title: 'Delete song', variant: 'danger', onPress: confirmDeletion }]}
+      onCancel={onClose}
+    />
+  );
+}
