@@ -1,8 +1,6 @@
-import { parseChord } from '../music/chord';
+import { createChordReader } from '../import/lines/chordReader';
+import { isChordRow, rereadWords, tokenizeRow } from '../import/lines/chordRow';
 import { createChordLyricLine, createTextLine, type Line, type PlacedChord } from '../song/line';
-
-/** A run without spaces. A bar line is a token of its own, so that the chords in `|G|D|` transpose. */
-const TOKEN_PATTERN = /:?\|+:?|[^\s|]+/g;
 
 function sortChords(chords: PlacedChord[]): PlacedChord[] {
   return [...chords].sort((first, second) => first.pos - second.pos);
@@ -10,10 +8,14 @@ function sortChords(chords: PlacedChord[]): PlacedChord[] {
 
 /** Other writers put a chord row in `text`, in `chords` or in both. Each token that either holds is kept once. */
 function normalizeChordLine(text: string, chords: PlacedChord[]): Line {
-  const tokens = Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({ pos: match.index, chord: match[0] }));
-  const isLyric = chords.length > 0 && !tokens.some(({ chord }) => parseChord(chord) ?? chord === chords[0]?.chord);
+  if (text === '') return { type: 'chord', text, chords };
+  const reader = createChordReader({ notation: 'english', allowsLowercase: false });
+  const rowTokens = tokenizeRow(text, reader);
+  const chordNames = new Set(chords.map(({ chord }) => chord));
+  const isLyric = chords.length > 0 && !isChordRow(rowTokens) && !rowTokens.some((token) => chordNames.has(token.text));
   if (isLyric) return createChordLyricLine(text, chords);
 
+  const tokens = rereadWords(rowTokens, reader).map((token) => ({ pos: token.start, chord: token.text }));
   const unclaimedCounts = new Map<string, number>();
   for (const { chord } of tokens) unclaimedCounts.set(chord, (unclaimedCounts.get(chord) ?? 0) + 1);
   for (const placedChord of chords) {

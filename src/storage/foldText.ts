@@ -17,7 +17,7 @@ const REPLACEMENTS: Record<string, string> = {
 const REPLACED_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 const NON_ASCII_PATTERN = /[^ -~]/;
 /** Accents, Hebrew and Arabic vowel points, and invisible characters. The marks of other scripts tell words apart. */
-const IGNORED_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]|[\u00ad\u200b\u2060]/g;
+const IGNORED_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u0652]|[\u00ad\u200b\u2060\ufeff]/g;
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
 
 function foldUnicode(text: string): string {

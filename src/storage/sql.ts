@@ -7,10 +7,13 @@ const ALREADY_ROLLED_BACK_MESSAGE = 'no transaction is active';
 
 /**
  * Encodes `value` as one SQL parameter, so that many rows cross the native bridge in one call.
- * NUL and unpaired surrogates become U+FFFD: the drivers would truncate or garble text at them.
+ * NUL and unpaired surrogates become U+FFFD, since drivers truncate or garble text at them. U+FEFF becomes the
+ * equivalent U+2060, since decoders drop it as a byte order mark. Lengths stay, and so do chord positions.
  */
 export function encodeJson(value: unknown): string {
-  return JSON.stringify(value).replace(UNSTORABLE_ESCAPE_PATTERN, (escape) => (escape === '\\\\' ? escape : '\ufffd'));
+  return JSON.stringify(value)
+    .replace(UNSTORABLE_ESCAPE_PATTERN, (escape) => (escape === '\\\\' ? escape : '\ufffd'))
+    .replaceAll('\ufeff', '\u2060');
 }
 
 /** Runs a query that always has a row. */
