@@ -25,10 +25,13 @@ export function isAboveStaff({ y }: Fragment, { staff }: System, maxDistanceInSt
 /** Adds the section labels and the jumps, such as "D.S. al Coda", among the phrases above `system`. */
 export function annotateSystem(system: System, phrases: Fragment[]): AnnotatedSystem {
   const annotatedSystem: AnnotatedSystem = { ...system, labels: [], directions: [] };
-  for (const phrase of phrases.filter((candidate) => isAboveStaff(candidate, system, MAX_LABEL_HEIGHT_IN_STAFF_HEIGHTS))) {
+  for (const phrase of phrases.filter((candidate) =>
+    isAboveStaff(candidate, system, MAX_LABEL_HEIGHT_IN_STAFF_HEIGHTS),
+  )) {
     const label = readLabel(phrase.text);
     if (label !== null) annotatedSystem.labels.push({ ...phrase, text: label });
-    else if (DIRECTION_PATTERN.test(phrase.text)) annotatedSystem.directions.push({ ...phrase, text: `(${phrase.text})` });
+    else if (DIRECTION_PATTERN.test(phrase.text))
+      annotatedSystem.directions.push({ ...phrase, text: `(${phrase.text})` });
   }
   return annotatedSystem;
 }

@@ -44,7 +44,8 @@ function splitIntoRuns(pages: GlyphPage[]): PageRun[] {
     const engravedPage = readEngravedPage(page, parts);
     const isEngravedPage = isEngraved(engravedPage) && isReadable(findWords(normalizeGlyphs(textPage.glyphs)));
     let run = runs.at(-1);
-    if (!run || isEngravedPage !== run.engravedPages.length > 0) runs.push((run = { engravedPages: [], textPages: [] }));
+    if (!run || isEngravedPage !== run.engravedPages.length > 0)
+      runs.push((run = { engravedPages: [], textPages: [] }));
     if (isEngravedPage) run.engravedPages.push(engravedPage);
     else run.textPages.push(textPage);
   }
@@ -75,7 +76,9 @@ export function importEngravedPages(
     if (runs.length === 1) return result;
     const isFrontMatter = songs.length === 0 && result.ok && !result.songs.some(hasChords);
     if (result.ok && !isFrontMatter) songs.push(...result.songs);
-    unreadablePageNumbers.push(...(result.ok ? result.unreadablePageNumbers : textPages.map((page) => page.pageNumber)));
+    unreadablePageNumbers.push(
+      ...(result.ok ? result.unreadablePageNumbers : textPages.map((page) => page.pageNumber)),
+    );
   }
   return { ok: true, songs, unreadablePageNumbers };
 }

@@ -47,7 +47,9 @@ export function hasNotation({ glyphs }: GlyphPage): boolean {
 }
 
 export function splitPageParts(page: GlyphPage): PageParts {
-  const glyphs = page.glyphs.filter(({ x, y, width, fontSize }) => fontSize > 0 && Number.isFinite(x + y + width + fontSize));
+  const glyphs = page.glyphs.filter(
+    ({ x, y, width, fontSize }) => fontSize > 0 && Number.isFinite(x + y + width + fontSize),
+  );
   const staves = glyphs
     .filter(isStaffGlyph)
     .map(({ y, fontSize }) => ({ top: y - fontSize, bottom: y }))
