@@ -45,7 +45,11 @@ export function CardList<Item extends { id: string }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.list}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottom + SCREEN_MARGIN }}
+      contentContainerStyle={{
+        paddingLeft: SCREEN_MARGIN,
+        paddingRight: SCREEN_MARGIN,
+        paddingBottom: bottom + SCREEN_MARGIN,
+      }}
     />
   );
 }

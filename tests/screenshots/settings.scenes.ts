@@ -7,3 +7,10 @@ test('settings', async ({ page }) => {
   await tapControl(page, /^Default chord format/);
   await captureScene(page, 'settings-chord-format');
 });
+
+test('about', async ({ page }) => {
+  await openApp(page, { path: '/about' });
+  await captureScene(page, 'about');
+  await tapControl(page, /^OFL/);
+  await captureScene(page, 'about-license');
+});

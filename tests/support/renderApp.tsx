@@ -1,18 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { BackHandler } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { openNodeDatabase } from '../../dev/node/openNodeDatabase';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { createTestServices } from './createTestServices';
 import { createTemporaryDatabasePath, seedLibrary } from './seedLibrary';
 
 const PHONE_LAYOUT = { x: 0, y: 0, width: 390, height: 844 };
+const ROW_HEIGHT = 60;
 const SETTLE_MS = 500;
+const RENDER_ROUND_COUNT = 4;
 
 const cleanups = [];
 const backListeners = [];
 
 beforeEach(() => {
+  View.prototype.measure.mockReset();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
     backListeners.unshift(listener);
     return { remove: () => backListeners.splice(backListeners.indexOf(listener), 1) };
@@ -23,11 +26,15 @@ afterEach(() => cleanups.splice(0).forEach((cleanup) => cleanup()));
 
 /** Lets pending promises, timers and animations finish. */
 export async function advanceTime(durationMs = SETTLE_MS) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // React renders only when an `act` ends, and a render can start further work.
+  for (let round = 0; round < RENDER_ROUND_COUNT; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(durationMs / RENDER_ROUND_COUNT));
+  }
 }
 
-/** Jest has no layout pass, so a virtualized list stays empty until this reports a size to it. */
+/** Jest has no layout pass, so a virtualized list stays empty until this reports a size for it and its rows. */
 export async function layOutList(testId, layout = PHONE_LAYOUT) {
+  View.prototype.measure.mockImplementation((callback) => callback(0, 0, layout.width, ROW_HEIGHT, 0, 0));
   await fireEvent(await screen.findByTestId(testId), 'layout', { nativeEvent: { layout } });
   await advanceTime();
 }

@@ -8,7 +8,7 @@ import type { SongSummary } from '../../song/song';
 function describeConsequences(setlistNames: string[]): string {
   if (setlistNames.length === 0) return "This can't be undone.";
   const quotedNames = setlistNames.map((name) => `“${name}”`).join(', ');
-  return `It also leaves ${formatCount(setlistNames.length, 'setlist')}: ${quotedNames}. This can't be undone.`;
+  return `It will also be removed from ${formatCount(setlistNames.length, 'setlist')}: ${quotedNames}. This can't be undone.`;
 }
 
 export function DeleteSongDialog({ song, onClose }: { song: SongSummary; onClose: () => void }) {
@@ -27,7 +27,7 @@ export function DeleteSongDialog({ song, onClose }: { song: SongSummary; onClose
       message={
         setlistNames.data
           ? describeConsequences(setlistNames.data)
-          : "It also leaves any setlist that holds it. This can't be undone."
+          : "It will also be removed from any setlist that holds it. This can't be undone."
       }
       actions={[{ title: 'Delete song', variant: 'danger', onPress: confirmDeletion }]}
       onCancel={onClose}

@@ -27,8 +27,7 @@ function SetlistRow({ setlist, onDelete }: { setlist: SetlistSummary; onDelete: 
   return (
     <SwipeableRow
       label={`${setlist.name}, ${songCountText}`}
-      actionTitle="Delete"
-      onAction={onDelete}
+      onDelete={onDelete}
       onPress={() => router.navigate({ pathname: '/setlist/[id]', params: { id: setlist.id } })}
     >
       <SummaryRow

@@ -24,8 +24,7 @@ export function SongsSegment({ searchText }: { searchText: string }) {
       <SwipeableRow
         testID={`song-row-${song.id}`}
         label={`${describeSong(song, accidentals)}, ${formatDay(song.updatedAt)}`}
-        actionTitle="Delete"
-        onAction={() => setSongToDelete(song)}
+        onDelete={() => setSongToDelete(song)}
         onPress={() => openSong(song.id)}
       >
         <SongRow song={song} accidentals={accidentals} trailing={<DayLabel timestamp={song.updatedAt} />} />

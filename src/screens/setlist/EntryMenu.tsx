@@ -4,6 +4,7 @@ import ListX from 'lucide-react-native/icons/list-x';
 import Music from 'lucide-react-native/icons/music';
 import { useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
+import { KeySheet } from '../../components/key-sheet/KeySheet';
 import { ListRow } from '../../components/ListRow';
 import { showSaveError } from '../../components/showSaveError';
 import { useRemoveSetlistEntry, useReorderSetlist, useUpdateEntryKey } from '../../hooks/setlists';
@@ -35,7 +36,17 @@ export function EntryMenu({ setlist, entry, onClose }: EntryMenuProps) {
     onClose();
   }
 
-  //KEYSHEET
+  if (isKeySheetOpen && song) {
+    return (
+      <KeySheet
+        title={song.title}
+        song={song}
+        setting={entry}
+        onChange={(update) => updateEntryKey(entry.id, update)}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <BottomSheet title={entry.song.title} onClose={onClose} hasRows>
       <ListRow icon={Music} title="Key and capo" disabled={!song} onPress={() => setIsKeySheetOpen(true)} />

@@ -8,6 +8,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ListRow } from '../../components/ListRow';
 import { DeleteSetlistDialog } from '../../components/setlist/DeleteSetlistDialog';
 import { SetlistNameSheet } from '../../components/setlist/SetlistNameSheet';
+import { ShareSheet } from '../../components/share/ShareSheet';
 import { navigateBack } from '../../components/StackHeader';
 import { useDuplicateSetlist, useRenameSetlist } from '../../hooks/setlists';
 import { MAX_SETLIST_NAME_LENGTH, type SetlistWithSongs } from '../../song/setlist';
@@ -37,7 +38,7 @@ export function SetlistMenu({ setlist, onClose }: { setlist: SetlistWithSongs; o
         </BottomSheet>
       );
     case 'share':
-      return null; //SHARE
+      return <ShareSheet title={name} entries={setlist.entries} onClose={onClose} />;
     case 'rename':
       return (
         <SetlistNameSheet

@@ -1,13 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Stepper } from '../../components/Stepper';
 import { Text } from '../../components/Text';
 import { useSettings, useUpdateSettings } from '../../hooks/settings';
 import { clampFontSize, MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../song/song';
-import { RADII } from '../../theme/metrics';
-import { createStyles } from '../../theme/useTheme';
+import { SheetPreview } from './SheetPreview';
 
 export function FontSizeRow() {
-  const styles = useStyles();
   const { defaultFontSize } = useSettings();
   const updateSettings = useUpdateSettings();
   return (
@@ -26,13 +24,13 @@ export function FontSizeRow() {
           <Text variant="label" aria-live="polite">{`${defaultFontSize} pt`}</Text>
         </Stepper>
       </View>
+      <SheetPreview />
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { gap: 12, paddingHorizontal: 16, paddingTop: 8, paddingBottom: 16 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   title: { flexGrow: 1 },
-  preview: { padding: 12, borderRadius: RADII.control, backgroundColor: colors.background },
-}));
+});
