@@ -36,7 +36,9 @@ function formatChordLyricLine({ text, chords }: Line, displayToken: DisplayToken
     output += escapeLyric(paddedText.slice(index, pos)) + formatBracketedToken(chord, displayToken);
     index = pos;
   }
-  return output + escapeLyric(paddedText.slice(index));
+  // Empty brackets keep slashes that stand under chords from being read as part of a chord-only line.
+  const hasOnlyBars = chords.length > 0 && text.split(' ').every((word) => word === '' || BAR_TOKEN_PATTERN.test(word));
+  return output + escapeLyric(paddedText.slice(index)) + (hasOnlyBars ? '[]' : '');
 }
 
 /** Keeps the gaps between the tokens. A line needs one bracket to be read as a chord line. */
@@ -46,7 +48,8 @@ function formatChordLine({ chords }: Line, displayToken: DisplayToken): string {
   let endColumn = 0;
   for (const { pos, chord } of chords) {
     const isPlain = !hasOnlyBars && BAR_TOKEN_PATTERN.test(chord);
-    output += ' '.repeat(Math.max(output === '' ? 0 : 1, pos - endColumn));
+    const minGap = isPlain && output !== '' && !output.endsWith(']') ? 1 : 0;
+    output += ' '.repeat(Math.max(minGap, pos - endColumn));
     output += isPlain ? chord : formatBracketedToken(chord, displayToken);
     endColumn = pos + chord.length;
   }

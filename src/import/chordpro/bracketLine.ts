@@ -7,19 +7,21 @@ export interface BracketSyntax {
   readBracket(content: string): string[];
   /** Whether a word outside brackets belongs in the chord row of a line that has no lyric. */
   isChordRowWord(word: string): boolean;
+  /** The fewest columns between two tokens of a line that has no lyric. */
+  minTokenGap: number;
 }
 
 /** An escape sequence, which is skipped, or a pair of brackets. */
 const BRACKET_PATTERN = /\\.|\[([^[\]\\]*(?:\\.[^[\]\\]*)*)\]/g;
 const WORD_PATTERN = /\S+/g;
 
-/** A token's column is where it stands once the brackets are removed, and at least one space after the previous. */
-function createChordLine(text: string, bracketedTokens: PlacedChord[]): Line {
+/** A token's column is where it stands once the brackets are removed. */
+function createChordLine(text: string, bracketedTokens: PlacedChord[], minTokenGap: number): Line {
   const chords: PlacedChord[] = [];
   let textIndex = 0;
   let column = 0;
   function addToken(index: number, chord: string, textLength: number): void {
-    const pos = column + Math.max(index - textIndex, chords.length > 0 ? 1 : 0);
+    const pos = column + Math.max(index - textIndex, chords.length > 0 ? minTokenGap : 0);
     chords.push({ pos, chord });
     column = pos + chord.length;
     textIndex = index + textLength;
@@ -51,5 +53,5 @@ export function parseBracketLine(sourceText: string, syntax: BracketSyntax): Lin
   }
   text += unescapeText(sourceText.slice(index));
   const isChordLine = chords.length > 0 && text.split(' ').every((word) => word === '' || syntax.isChordRowWord(word));
-  return isChordLine ? createChordLine(text, chords) : createChordLyricLine(text.trimEnd(), chords);
+  return isChordLine ? createChordLine(text, chords, syntax.minTokenGap) : createChordLyricLine(text.trimEnd(), chords);
 }

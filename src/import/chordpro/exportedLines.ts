@@ -6,7 +6,10 @@ import type { SourceLine } from './sourceSong';
 const EXPORTED_SYNTAX: BracketSyntax = {
   readBracket: (content) => [content.replace(/^\*/, '')].filter((token) => token !== ''),
   isChordRowWord: (word) => BAR_TOKEN_PATTERN.test(word),
+  minTokenGap: 0,
 };
+/** For a line that ends in empty brackets, whose bar lines and slashes are its lyric. */
+const LYRIC_SYNTAX: BracketSyntax = { ...EXPORTED_SYNTAX, isChordRowWord: () => false };
 
 function readLine({ role, text }: SourceLine): Line[] {
   switch (role) {
@@ -22,7 +25,7 @@ function readLine({ role, text }: SourceLine): Line[] {
       return [createTextLine('tab', unescapeTablature(text))];
     case 'grid':
     case 'text':
-      return [parseBracketLine(text, EXPORTED_SYNTAX)];
+      return [parseBracketLine(text, text.endsWith('[]') ? LYRIC_SYNTAX : EXPORTED_SYNTAX)];
   }
 }
 

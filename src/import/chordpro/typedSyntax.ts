@@ -31,5 +31,6 @@ export function createTypedSyntax(reader: ChordReader): BracketSyntax {
     },
     // A word in parentheses under a chord is a backing vocal.
     isChordRowWord: (word) => !/^\(\p{L}{2}/u.test(word) && isMarker(word),
+    minTokenGap: 1,
   };
 }

@@ -1,4 +1,5 @@
 import { isChordInAnyNotation } from '../../lines/detectDialect';
+import { countWhere } from '../../lines/statistics';
 import { findMostCommon, groupByBaseline, type Fragment } from './fragments';
 import { translateSibeliusChord } from './musicFonts';
 import type { Staff } from './pageParts';
@@ -16,8 +17,11 @@ const MAX_PART_OVERLAP_EM = 0.3;
 export const MAX_PART_GAP_EM = 0.36;
 const MAX_PART_COUNT = 12;
 const MAX_HEIGHT_IN_STAFF_HEIGHTS = 2.5;
+/** The rest of the gap between two staves holds the lyrics of the upper one. */
+const MAX_STAFF_GAP_SHARE = 0.65;
 const CHORD_ROW_TOLERANCE_EM = 0.6;
 const MIN_CHORD_SHARE = 0.5;
+const MAX_LYRIC_DISTANCE_EM = 1.4;
 
 /** Small capitals read as capitals, and a raised `o` is the diminished sign. */
 function normalizeSymbol(text: string): string {
@@ -82,8 +86,8 @@ function selectChordRows(symbols: ChordSymbol[]): ChordSymbol[] {
  */
 export function findChordSymbols(staves: Staff[], fragments: Fragment[]): ChordSymbol[][] {
   const candidatesByStaff = staves.map(({ top, bottom }, index) => {
-    const midpoint = ((staves[index - 1]?.bottom ?? -Infinity) + top) / 2;
-    const minY = Math.max(top - MAX_HEIGHT_IN_STAFF_HEIGHTS * (bottom - top), midpoint);
+    const gapAbove = top - (staves[index - 1]?.bottom ?? -Infinity);
+    const minY = top - Math.min(MAX_HEIGHT_IN_STAFF_HEIGHTS * (bottom - top), MAX_STAFF_GAP_SHARE * gapAbove);
     const nearFragments = fragments.filter(({ y, fontSize }) => y > minY - fontSize && y < bottom);
     return selectChordRows(assembleSymbols(nearFragments).filter(({ y }) => y > minY));
   });
@@ -91,4 +95,14 @@ export function findChordSymbols(staves: Staff[], fragments: Fragment[]): ChordS
   return candidatesByStaff.map((symbols) =>
     symbols.filter(({ style }) => style === chordStyle).sort((first, second) => first.left - second.left),
   );
+}
+
+/** Returns the rows of chords in `chordStyle` that stand on their own, with no staff and no text right below them. */
+export function findFreeChordRows(fragments: Fragment[], chordStyle: string): ChordSymbol[][] {
+  const symbols = assembleSymbols(fragments);
+  const chords = selectChordRows(symbols.filter(({ style }) => style === chordStyle));
+  const words = symbols.filter(({ style, text }) => style !== chordStyle && /\p{Ll}{2}/u.test(text));
+  const hasLyricBelow = ({ y, fontSize }: ChordSymbol) =>
+    countWhere(words, (word) => word.y > y && word.y - y <= MAX_LYRIC_DISTANCE_EM * fontSize) > 1;
+  return groupByBaseline(chords, CHORD_ROW_TOLERANCE_EM).filter(([first]) => first && !hasLyricBelow(first));
 }

@@ -73,7 +73,7 @@ export function groupByBaseline<Item extends Fragment>(
 }
 
 const MIN_SPACE_EM = 0.12;
-const MAX_SPACE_EM = 1.2;
+const MAX_SPACE_EM = 0.8;
 
 /** Joins fragments into phrases of running text, from top to bottom and from left to right. */
 export function buildPhrases(fragments: Fragment[]): Fragment[] {

@@ -24,15 +24,15 @@ const MAX_FREE_CHORD_ROWS_PER_SYSTEM = 2;
 const MAX_TEXT_ROW_COUNT_WITHOUT_LYRICS = 10;
 
 /** A chord chart that shows a riff on a staff is not engraved: most of its chords or all of its lyrics are elsewhere. */
-function isEngraved({ systems, phrases }: EngravedPage): boolean {
+function isEngraved({ systems, phrases }: EngravedPage, continuesEngravedPages: boolean): boolean {
   const rowWords = groupByBaseline(phrases).map((row) => row.flatMap(({ text }) => text.split(' ')));
-  const chordRowCount = countWhere(rowWords, (words) => words.every(isChordInAnyNotation));
+  const chordRowCount = countWhere(rowWords, (words) => words.length > 1 && words.every(isChordInAnyNotation));
   const textRowCount = countWhere(rowWords, (words) => countWhere(words, (word) => /\p{L}{2}/u.test(word)) > 2);
   const hasLyrics = systems.some(({ lyricRows }) => lyricRows.length > 0);
   return (
     systems.length > 0 &&
     chordRowCount <= MAX_FREE_CHORD_ROWS_PER_SYSTEM * systems.length &&
-    (hasLyrics || textRowCount <= MAX_TEXT_ROW_COUNT_WITHOUT_LYRICS)
+    (hasLyrics || continuesEngravedPages || textRowCount <= MAX_TEXT_ROW_COUNT_WITHOUT_LYRICS)
   );
 }
 
@@ -41,8 +41,10 @@ function splitIntoRuns(pages: GlyphPage[]): PageRun[] {
   for (const page of pages) {
     const parts = splitPageParts(page);
     const textPage = { ...page, glyphs: inlineSigns(parts.textGlyphs, parts.signs) };
-    const engravedPage = readEngravedPage(page, parts);
-    const isEngravedPage = isEngraved(engravedPage) && isReadable(findWords(normalizeGlyphs(textPage.glyphs)));
+    const previousPage = runs.at(-1)?.engravedPages.at(-1);
+    const engravedPage = readEngravedPage(page, parts, previousPage?.chordStyle);
+    const isEngravedPage =
+      isEngraved(engravedPage, previousPage !== undefined) && isReadable(findWords(normalizeGlyphs(textPage.glyphs)));
     let run = runs.at(-1);
     if (!run || isEngravedPage !== run.engravedPages.length > 0)
       runs.push((run = { engravedPages: [], textPages: [] }));

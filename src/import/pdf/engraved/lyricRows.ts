@@ -67,12 +67,13 @@ export function findLyricRows(areas: LyricArea[], fragments: Fragment[]): Fragme
   return areas.map((area) => selectStackedRows(area, lyricRows));
 }
 
-export function readSyllables(row: Fragment[], dashes: Glyph[]): Syllable[] {
+/** `dashes` is null on a page whose hyphens are text. */
+export function readSyllables(row: Fragment[], dashes: Glyph[] | null): Syllable[] {
   const words = row.filter(({ text }) => !isSeparator(text));
   const [firstWord] = words;
   if (!firstWord) return [];
   const { y, fontSize } = firstWord;
-  const drawnHyphens = dashes.filter((dash) => {
+  const drawnHyphens = (dashes ?? []).filter((dash) => {
     const heightEm = (y - dash.y) / fontSize;
     const isHyphenHeight = heightEm >= HYPHEN_HEIGHT_EM.min && heightEm <= HYPHEN_HEIGHT_EM.max;
     return isHyphenHeight && dash.width <= MAX_HYPHEN_LENGTH_EM * fontSize;
@@ -82,7 +83,8 @@ export function readSyllables(row: Fragment[], dashes: Glyph[]): Syllable[] {
     ...drawnHyphens.map(({ x, width }) => x + width / 2),
   ];
   const isJoined = (left: number, right: number) =>
-    right - left <= MAX_TOUCHING_GAP_EM * fontSize || hyphenCenters.some((x) => x > left && x < right);
+    (dashes !== null && right - left <= MAX_TOUCHING_GAP_EM * fontSize) ||
+    hyphenCenters.some((x) => x > left && x < right);
   return words.map(({ text, left, right }, index) => ({
     text: text.replace(LIGATURE_PATTERN, (ligature) => ligature.normalize('NFKC')).normalize('NFC'),
     left,

@@ -1,3 +1,4 @@
+import { endsPhrase } from './lineBreaks';
 import type { TimedText, Timeline, Word } from './timeline';
 
 /** A stretch of a song that has one label and one number of stacked verses. */
@@ -32,8 +33,7 @@ function findIndexAt(items: TimedText[], offset: number): number {
 
 function startsPhrase(words: Word[], index: number): boolean {
   const [previous, word] = [words[index - 1], words[index]];
-  if (!previous || !word || word.verseNumber !== null) return true;
-  return /[.,;:!?]\P{L}*$/u.test(previous.text) && !/^\P{L}*\p{Ll}/u.test(word.text);
+  return !previous || !word || word.verseNumber !== null || endsPhrase(previous);
 }
 
 /** Returns the nearest start of a phrase from `index` in `direction`, or `index` if none is as near as a pickup. */
@@ -52,7 +52,10 @@ function getOffsetBefore(words: Word[], offset: number, wordIndex: number): numb
 
 /** A section starts at a bar line, but its first words may be a pickup before it. */
 function includePickup(words: Word[], offset: number): number {
-  const index = findIndexAt(words, offset - BEAT_TOLERANCE_POINTS);
+  const beatOffset = offset - BEAT_TOLERANCE_POINTS;
+  const nextIndex = findIndexAt(words, beatOffset);
+  const isInsideWord = (words[nextIndex - 1]?.syllables.at(-1)?.offset ?? -Infinity) >= beatOffset;
+  const index = isInsideWord ? nextIndex - 1 : nextIndex;
   const firstIndex = findPhraseStart(words, index, -1);
   const firstWord = words[firstIndex];
   return getOffsetBefore(words, Math.min(offset, firstWord?.offset ?? Infinity), firstIndex);

@@ -22,6 +22,7 @@ function readCredit(phrases: Fragment[], pageWidth: number): string {
       !COPYRIGHT_PATTERN.test(text),
   );
   return creditPhrases
+    .filter(({ style }) => style === creditPhrases[0]?.style)
     .map(({ text }) => text)
     .join(' ')
     .replace(CREDIT_PREFIX_PATTERN, '');

@@ -13,19 +13,29 @@ export interface Score {
   title: Fragment | undefined;
   fields: SongFields;
   systems: AnnotatedSystem[];
-  /** The text below the last staff of each page, such as further verses. */
+  /** Text outside the systems, such as further verses. */
   textBlocks: Glyph[][];
 }
 
 /** Relative to the lyrics. A heading of the second size starts a new song even in another style than the last title. */
 const MIN_TITLE_SIZE_RATIO = 1.15;
 const MIN_UNMISTAKABLE_TITLE_SIZE_RATIO = 1.6;
-const SMALL_PRINT_MAX_SIZE_RATIO = 0.8;
+const SMALL_PRINT_MAX_SIZE_RATIO = 0.85;
+const MIN_RUNNING_TEXT_WORD_COUNT = 4;
 const FOOTER_MIN_PAGE_SHARE = 0.92;
 const IMPRINT_PATTERN = /©|copyright|public domain|ccli|typeset|engrav|www\.|https?:|@|^[\d\W]+$/i;
 
 function getBodySize({ lyricRows, chords }: System): number {
   return lyricRows[0]?.[0]?.fontSize ?? chords[0]?.fontSize ?? 0;
+}
+
+/** Shorter text between two systems is a bar number, a fingering or a word of expression. */
+function isRunningText({ text }: Fragment): boolean {
+  return (
+    (text.match(/\p{L}{2,}/gu)?.length ?? 0) >= MIN_RUNNING_TEXT_WORD_COUNT &&
+    /\p{Ll}{4}/u.test(text) &&
+    !isAnnotation(text)
+  );
 }
 
 function findTitle(phrases: Fragment[], system: System, score: Score | undefined): Fragment | undefined {
@@ -40,8 +50,7 @@ function findTitle(phrases: Fragment[], system: System, score: Score | undefined
 }
 
 function addTextBelow(score: Score, phrases: Fragment[], { page, signs }: EngravedPage): void {
-  const lastSystem = score.systems.at(-1);
-  const minFontSize = lastSystem ? SMALL_PRINT_MAX_SIZE_RATIO * getBodySize(lastSystem) : 0;
+  const minFontSize = SMALL_PRINT_MAX_SIZE_RATIO * (score.systems.at(-1)?.lyricRows[0]?.[0]?.fontSize ?? 0);
   const songPhrases = phrases.filter(
     ({ text, y, fontSize }) =>
       fontSize >= minFontSize && y < FOOTER_MIN_PAGE_SHARE * page.height && !IMPRINT_PATTERN.test(text),
@@ -68,6 +77,8 @@ export function splitIntoScores(pages: EngravedPage[]): Score[] {
         if (previousScore) addTextBelow(previousScore, earlierPhrases, engravedPage);
         const fields = { ...readScoreFields(headerPhrases, system, page.width), title: title?.text };
         scores.push({ title, fields, systems: [], textBlocks: [] });
+      } else if (index > 0) {
+        addTextBelow(previousScore, phrasesAbove.filter(isRunningText), engravedPage);
       }
       scores.at(-1)?.systems.push(annotateSystem(system, phrasesAbove));
     });

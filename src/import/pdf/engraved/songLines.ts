@@ -1,6 +1,6 @@
 import { createTextLine, type Line } from '../../../song/line';
 import { splitIntoPassages, type Passage } from './passages';
-import { createTimeline, type AnnotatedSystem } from './timeline';
+import { createTimeline, getSystemIndex, type AnnotatedSystem, type TimedText, type Word } from './timeline';
 import { createVerseLines } from './verseLines';
 
 const VERSE_LABEL_PATTERN = /^(vers[eo]s?|strophe|strofa|estrofa|couplet)\b/i;
@@ -13,12 +13,23 @@ function getVerseLabel({ label, verses }: Passage, verseIndex: number): string {
   return verseWord ? `${verseWord} ${verseNumber}` : `${label} (${verseNumber})`;
 }
 
+/** A lower row may hold only a few words that differ on the repeat. It takes the chords of its own systems. */
+function selectSungChords(chords: TimedText[], words: Word[]): TimedText[] {
+  const systemIndexes = new Set(
+    words.flatMap(({ syllables }) => syllables.map(({ offset }) => getSystemIndex(offset))),
+  );
+  return chords.filter(({ offset }) => systemIndexes.has(getSystemIndex(offset)));
+}
+
 /** Writes out each stacked verse in full under the chords that they share. */
 export function createSongLines(systems: AnnotatedSystem[]): Line[] {
   const stanzas = splitIntoPassages(createTimeline(systems)).flatMap((passage) =>
     passage.verses.map((words, verseIndex) => {
       const label = getVerseLabel(passage, verseIndex);
-      const lines = createVerseLines(words, passage.chords);
+      const lines = createVerseLines(
+        words,
+        verseIndex === 0 ? passage.chords : selectSungChords(passage.chords, words),
+      );
       return label === '' ? lines : [createTextLine('section', label), ...lines];
     }),
   );

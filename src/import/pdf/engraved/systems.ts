@@ -1,5 +1,5 @@
 import type { Glyph, GlyphPage } from '../glyph';
-import { findChordSymbols, type ChordSymbol } from './chordSymbols';
+import { findChordSymbols, findFreeChordRows, type ChordSymbol } from './chordSymbols';
 import { buildFragments, buildPhrases, createFragment, type Fragment } from './fragments';
 import { findLyricRows, readSyllables, type LyricArea, type Syllable } from './lyricRows';
 import type { PageParts, Staff } from './pageParts';
@@ -20,7 +20,10 @@ export interface EngravedPage {
   phrases: Fragment[];
   /** See `PageParts`. */
   signs: Glyph[];
+  chordStyle: string;
 }
+
+const IMAGINARY_STAFF_HEIGHT_EM = 1.5;
 
 function getLyricAreas(staves: Staff[], chordsByStaff: ChordSymbol[][]): LyricArea[] {
   return staves.map((staff, index) => {
@@ -36,23 +39,38 @@ function omitFragments(fragments: Fragment[], omittedFragments: Fragment[]): Fra
   return fragments.filter((fragment) => !omittedSet.has(fragment));
 }
 
-export function readEngravedPage(page: GlyphPage, { staves, textGlyphs, signs, dashes }: PageParts): EngravedPage {
-  const fragments = buildFragments(textGlyphs);
-  const chordsByStaff = findChordSymbols(staves, [...fragments, ...signs.map((sign) => createFragment(sign))]);
-  const nonChordFragments = omitFragments(
-    fragments,
-    chordsByStaff.flat().flatMap(({ parts }) => parts),
-  );
-  const rowsByStaff = findLyricRows(getLyricAreas(staves, chordsByStaff), nonChordFragments);
-  const systems = staves.map((staff, index) => ({
-    staff,
-    chords: chordsByStaff[index] ?? [],
-    lyricRows: (rowsByStaff[index] ?? []).map((row) => readSyllables(row, dashes)),
-  }));
-  return {
-    page,
-    signs,
-    systems: systems.filter(({ chords, lyricRows }) => chords.length > 0 || lyricRows.length > 0),
-    phrases: buildPhrases(omitFragments(nonChordFragments, rowsByStaff.flat(2))),
-  };
+/** Chords may continue without a staff. An imaginary one below them gives their labels the usual distance. */
+function createFreeSystem(chords: ChordSymbol[]): System {
+  const { y, fontSize } = chords[0] as ChordSymbol;
+  return { staff: { top: y, bottom: y + IMAGINARY_STAFF_HEIGHT_EM * fontSize }, chords, lyricRows: [] };
+}
+
+function listParts(chordRows: ChordSymbol[][]): Fragment[] {
+  return chordRows.flat().flatMap(({ parts }) => parts);
+}
+
+/** `earlierChordStyle` is the style of the chords on the previous engraved page, for a page that has no staff. */
+export function readEngravedPage(page: GlyphPage, parts: PageParts, earlierChordStyle = ''): EngravedPage {
+  const { staves, textGlyphs, signs, dashes } = parts;
+  const signFragments = signs.map((sign) => createFragment(sign));
+  let fragments = buildFragments(textGlyphs);
+
+  const chordsByStaff = findChordSymbols(staves, [...fragments, ...signFragments]);
+  fragments = omitFragments(fragments, listParts(chordsByStaff));
+  const rowsByStaff = findLyricRows(getLyricAreas(staves, chordsByStaff), fragments);
+  fragments = omitFragments(fragments, rowsByStaff.flat(2));
+  const chordStyle = chordsByStaff.flat()[0]?.style ?? earlierChordStyle;
+  const freeChordRows = findFreeChordRows([...fragments, ...signFragments], chordStyle);
+  fragments = omitFragments(fragments, listParts(freeChordRows));
+
+  const drawsHyphens = !rowsByStaff.flat(2).some(({ text }) => text === '-');
+  const systems = staves
+    .map((staff, index): System => {
+      const lyricRows = (rowsByStaff[index] ?? []).map((row) => readSyllables(row, drawsHyphens ? dashes : null));
+      return { staff, chords: chordsByStaff[index] ?? [], lyricRows };
+    })
+    .filter(({ chords, lyricRows }) => chords.length > 0 || lyricRows.length > 0)
+    .concat(freeChordRows.map(createFreeSystem))
+    .sort((first, second) => first.staff.top - second.staff.top);
+  return { page, signs, chordStyle, systems, phrases: buildPhrases(fragments) };
 }

@@ -55,6 +55,9 @@ function joinSyllables(rowsBySystem: Syllable[][]): Word[] {
       const word = words.at(-1);
       // After a repeat, a hyphen continues a word from an earlier ending, not the finished word before it.
       if (word && verseNumber === null && (isWordOpen || hasHyphenBefore) && !/[.,;!?]$/.test(word.text)) {
+        // A capital inside a word shows a compound, whose hyphen stays.
+        const lastSyllable = word.syllables.at(-1);
+        if (lastSyllable && /\p{Ll}$/u.test(word.text) && /^\p{Lu}/u.test(text)) lastSyllable.text += '-';
         word.text += text;
         word.syllables.push(syllable);
       } else {

@@ -1,11 +1,11 @@
 import { createChordLyricLine, type Line, type PlacedChord } from '../../../song/line';
+import { findLineStarts } from './lineBreaks';
 import { getSystemIndex, type TimedSyllable, type TimedText, type Word } from './timeline';
 
 /** A chord starts at the left edge of its note, and a syllable is centered under that note. */
 const NOTE_CENTER_OFFSET_EM = 0.35;
 const MAX_SYLLABLE_DISTANCE_EM = 0.7;
-/** A system ends wherever the page does, so lines are broken anew. These are the lengths from which each break applies. */
-const MIN_LINE_LENGTHS = { atSentenceEnd: 12, atPunctuation: 20, atCapital: 24, atSystemStart: 32, anywhere: 52 };
+const MAX_LEADING_CHORD_COUNT = 2;
 const CHORD_LINE_GAP_COLUMNS = 2;
 
 interface SungSyllable extends TimedSyllable {
@@ -14,6 +14,10 @@ interface SungSyllable extends TimedSyllable {
   chords: string[];
   /** Chords that change while the syllable is held or during the rest after it. */
   laterChords: TimedText[];
+}
+
+function isInSameSystem(first: TimedText, second: TimedText | undefined): boolean {
+  return second !== undefined && getSystemIndex(first.offset) === getSystemIndex(second.offset);
 }
 
 function getDistance({ offset, endOffset, fontSize }: TimedSyllable, chord: TimedText): number {
@@ -51,16 +55,6 @@ function createChordLines(chords: TimedText[]): Line[] {
   return [...rows.values()].map((row) => createChordLyricLine('', row));
 }
 
-function startsLine(lineText: string, previous: TimedSyllable, word: Word): boolean {
-  const { length } = lineText.trim();
-  if (/[.;!?]\P{L}*$/u.test(previous.text)) return length >= MIN_LINE_LENGTHS.atSentenceEnd;
-  if (/[,:]\P{L}*$/u.test(previous.text)) return length >= MIN_LINE_LENGTHS.atPunctuation;
-  if (/^(And|But|For|How|The|Then|That|To|When|Where|With)$/.test(word.text))
-    return length >= MIN_LINE_LENGTHS.atCapital;
-  const startsSystem = getSystemIndex(word.offset) > getSystemIndex(previous.offset);
-  return length >= (startsSystem ? MIN_LINE_LENGTHS.atSystemStart : MIN_LINE_LENGTHS.anywhere);
-}
-
 /** Puts `chords` on the syllables of `words` and breaks the result into lines at the ends of phrases. */
 export function createVerseLines(words: Word[], chords: TimedText[]): Line[] {
   const syllables = words.flatMap((word) =>
@@ -68,34 +62,48 @@ export function createVerseLines(words: Word[], chords: TimedText[]): Line[] {
       return { ...syllable, word: index === 0 ? word : null, chords: [], laterChords: [] };
     }),
   );
-  const lines = createChordLines(attachChords(syllables, chords));
+  const lineStarts = findLineStarts(words);
+  const lines: Line[] = [];
   let text = '';
   let placedChords: PlacedChord[] = [];
-  syllables.forEach((syllable, index) => {
-    const next = syllables[index + 1];
-    for (const chord of syllable.chords) placedChords.push({ pos: text.length, chord });
-    text += syllable.text;
 
-    const endsWord = next?.word !== null;
-    // Chords of later systems without lyrics are an interlude, which gets lines of its own.
-    const isInterlude = ({ offset }: TimedText) =>
-      endsWord &&
-      getSystemIndex(offset) > getSystemIndex(syllable.offset) &&
-      getSystemIndex(offset) < getSystemIndex(next?.offset ?? Infinity);
-    const hasInterlude = syllable.laterChords.some(isInterlude);
-    const isOnThisLine = ({ offset }: TimedText) =>
-      !hasInterlude || getSystemIndex(offset) === getSystemIndex(syllable.offset);
-    if (endsWord) text += ' ';
-    for (const chord of syllable.laterChords.filter(isOnThisLine)) {
+  function addRest(restChords: TimedText[]): void {
+    for (const chord of restChords) {
       placedChords.push({ pos: text.length, chord: chord.text });
-      if (endsWord) text += ' ';
+      text += ' ';
     }
+  }
 
-    if (next && !hasInterlude && !(next.word && startsLine(text, syllable, next.word))) return;
-    lines.push(createChordLyricLine(text.trimEnd(), placedChords));
-    for (const line of createChordLines(syllable.laterChords.filter((chord) => !isOnThisLine(chord)))) lines.push(line);
+  /** Chords in the system of `firstSyllable` lead its line. Earlier ones are an interlude with lines of its own. */
+  function startLine(earlierChords: TimedText[], firstSyllable: TimedText | undefined): void {
+    const leadingChords = earlierChords.filter((chord) => isInSameSystem(chord, firstSyllable));
+    const isPickup = leadingChords.length <= MAX_LEADING_CHORD_COUNT;
+    const interludeChords = isPickup
+      ? earlierChords.slice(0, earlierChords.length - leadingChords.length)
+      : earlierChords;
+    for (const line of createChordLines(interludeChords)) lines.push(line);
     text = '';
     placedChords = [];
+    if (isPickup) addRest(leadingChords);
+  }
+
+  startLine(attachChords(syllables, chords), syllables[0]);
+  syllables.forEach((syllable, index) => {
+    const next = syllables[index + 1];
+    const { laterChords } = syllable;
+    for (const chord of syllable.chords) placedChords.push({ pos: text.length, chord });
+    text += syllable.text;
+    if (next && !next.word) {
+      for (const chord of laterChords) placedChords.push({ pos: text.length, chord: chord.text });
+      return;
+    }
+    text += ' ';
+    const hasInterlude = laterChords.some((chord) => !isInSameSystem(chord, syllable) && !isInSameSystem(chord, next));
+    if (next?.word && !hasInterlude && !lineStarts.has(next.word)) return addRest(laterChords);
+    const trailingChords = laterChords.filter((chord) => isInSameSystem(chord, syllable));
+    addRest(trailingChords);
+    lines.push(createChordLyricLine(text.trimEnd(), placedChords));
+    startLine(laterChords.slice(trailingChords.length), next);
   });
   return lines;
 }
