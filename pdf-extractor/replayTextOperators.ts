@@ -1,4 +1,6 @@
 import { OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { createDrawnNotationGlyphs } from '../src/import/pdf/engraved/drawnNotation';
+import { collectDrawnShapes, type DrawnShapes } from '../src/import/pdf/engraved/drawnShapes';
 import type { LoadedFont, OperatorList } from './loadFonts';
 import { IDENTITY_MATRIX, intersectClip, multiplyMatrices, translateMatrix } from './matrix';
 import type { Matrix, Rectangle } from './matrix';
@@ -46,6 +48,7 @@ function applyNumericOperator(state: GraphicsState, operator: number, operands: 
 
 /**
  * Interprets the operators that position text and returns every glyph that they draw inside the clipping region.
+ * Staves and other notation drawn as paths are returned as glyphs too.
  * `pageTransform` maps PDF user space to `pageBounds`, whose origin is top left.
  */
 export function replayTextOperators(
@@ -55,6 +58,7 @@ export function replayTextOperators(
   pageBounds: Rectangle,
 ): GlyphLayers {
   const layers: GlyphLayers = { visible: [[], [], [], []], invisible: [[], [], [], []] };
+  const shapes: DrawnShapes = { rules: [], symbols: [] };
   const savedStates: GraphicsState[] = [];
   let state = createState(pageTransform, pageBounds);
   let isClipPending = false;
@@ -105,7 +109,8 @@ export function replayTextOperators(
         isClipPending = true;
         return;
       case OPS.constructPath: {
-        const pathBounds = (operands as [number, unknown, Rectangle | null])[2];
+        const [paintOperator, [pathData], pathBounds] = operands as [number, [Float32Array | null], Rectangle | null];
+        if (pathData && paintOperator !== OPS.endPath) collectDrawnShapes(pathData, state.transform, shapes);
         if (isClipPending && pathBounds) state.clip = intersectClip(state.clip, pathBounds, state.transform);
         isClipPending = false;
         return;
@@ -114,5 +119,6 @@ export function replayTextOperators(
         return applyNumericOperator(state, operator, operands as Matrix);
     }
   });
+  for (const glyph of createDrawnNotationGlyphs(shapes)) layers.visible[0].push(glyph);
   return layers;
 }

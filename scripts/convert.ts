@@ -8,6 +8,7 @@ import { MAX_PDF_BYTE_COUNT, MAX_TEXT_BYTE_COUNT } from '../src/import/importRes
 import type { ImportFailure, ImportResult } from '../src/import/importResult';
 import { hasPdfSignature, MAX_PDF_PAGE_COUNT, PDF_SIGNATURE_SEARCH_BYTE_COUNT } from '../src/import/pdf/glyph';
 import { importPdfPages } from '../src/import/pdf/importPdfPages';
+import { importTextFile } from '../src/import/text/importText';
 import { CHORD_FORMATS } from '../src/music/chordFormat';
 import { ACCIDENTAL_PREFERENCES } from '../src/music/key';
 
@@ -25,7 +26,7 @@ const FAILURE_MESSAGES: Record<ImportFailure, string> = {
   pdfTooLarge: `the PDF is over ${MAX_PDF_BYTE_COUNT / BYTES_PER_MEGABYTE} MB`,
   noReadableText: 'This PDF has no readable text',
   textTooLarge: `the text file is over ${MAX_TEXT_BYTE_COUNT / BYTES_PER_MEGABYTE} MB`,
-  notText: 'neither a PDF nor a text file',
+  notText: 'neither a PDF nor a UTF-8 text file',
   emptyText: 'the file holds no song',
 };
 
@@ -61,9 +62,12 @@ async function inspectFile(inputPath: string): Promise<{ byteCount: number; isPd
 async function importFile(inputPath: string): Promise<ImportResult> {
   const fileName = path.basename(inputPath);
   const { byteCount, isPdf } = await inspectFile(inputPath);
-  if (!isPdf) return { ok: false, failure: 'notPdf' };
-  if (byteCount > MAX_PDF_BYTE_COUNT) return { ok: false, failure: 'pdfTooLarge' };
-  const extraction = await extractGlyphsInNode(await readFile(inputPath));
+  if (byteCount > (isPdf ? MAX_PDF_BYTE_COUNT : MAX_TEXT_BYTE_COUNT)) {
+    return { ok: false, failure: isPdf ? 'pdfTooLarge' : 'textTooLarge' };
+  }
+  const bytes = await readFile(inputPath);
+  if (!isPdf) return importTextFile(bytes, fileName);
+  const extraction = await extractGlyphsInNode(bytes);
   return extraction.ok ? importPdfPages(extraction.pages, fileName) : extraction;
 }
 

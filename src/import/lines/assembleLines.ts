@@ -4,6 +4,7 @@ import type { ClassifiedRow } from './classifyRows';
 import { drawsSpacesBeforeChords, joinSplitWords } from './joinSplitWords';
 import { placeChords, type PlacedRow } from './placeChords';
 import { isInstrumentalLabel } from './sectionLabel';
+import { joinWrappedLines, type SourcedLine } from './wrappedLines';
 
 /** A chord row belongs to the lyric below it, unless it is labeled as instrumental: `Intro: G C`. */
 function isAboveLyric(rows: ClassifiedRow[], index: number): boolean {
@@ -67,12 +68,14 @@ export function assembleLines(rows: ClassifiedRow[]): Line[] {
   });
   const drawsSpaces = drawsSpacesBeforeChords([...placedRows.values()]);
 
-  const lines: Line[] = [];
+  const lines: SourcedLine[] = [];
   rows.forEach((classifiedRow, index) => {
-    if (classifiedRow.leadingLabel) lines.push(createTextLine('section', classifiedRow.leadingLabel));
+    const { kind, row, leadingLabel } = classifiedRow;
+    if (leadingLabel) lines.push({ line: createTextLine('section', leadingLabel) });
     if (placedRows.has(index + 1)) return;
     const placedRow = placedRows.get(index);
-    lines.push(placedRow ? joinSplitWords(placedRow, drawsSpaces) : createUnpairedLine(classifiedRow));
+    const line = placedRow ? joinSplitWords(placedRow, drawsSpaces) : createUnpairedLine(classifiedRow);
+    lines.push(line.text !== '' && (kind === 'text' || kind === 'inline') ? { line, lyricRow: row } : { line });
   });
-  return removeRedundantBreaks(lines);
+  return removeRedundantBreaks(joinWrappedLines(lines));
 }

@@ -28,7 +28,8 @@ export interface ChordReader {
 
 /** A longer word is a rule of dashes or a URL, and splitting it would be slow. */
 const MAX_GLUED_WORD_LENGTH = 80;
-const SEPARATOR_PATTERN = /^(?:[|‖:/\\.·•*%,;~_>↓↑→–—-]+|\(?[x×]\d+\)?$|\(\d+[x×]\)$|N\.C\.|[()[\]])/;
+const SEPARATOR_PATTERN =
+  /^(?:[|‖:/\\.·•*%,;~_>↓↑→–—-]+|\(?[x×]\d+\)?$|\(\d+[x×]\)$|N\.C\.|\([^()]*[a-z]{3}[^()]*\)$|\([A-Z]{3,}\)$|[()[\]])/;
 const SEPARABLE_PATTERN = /[^\p{L}]/u;
 const NOTE_START_PATTERN = /^\(?(?:[a-h]|r[eé]|mi|sol|l[aá]|si)/i;
 

@@ -6,6 +6,8 @@ const MIN_CHORD_SHARE = 0.6;
 /** A parenthesized phrase, a spaced repeat count (`x 2`), or a word. */
 const WORD_PATTERN = /\([^()]{1,80}\)(?!\S)|[x×] \d+(?!\S)|\S+/g;
 
+const CHORD_SHAPE_PATTERN = /^[A-H](?:[#♯♭]|b?(?:m?\d|m?(?:add|sus|maj|dim|aug)(?![a-z])|m?\/[A-H](?![a-z]{2})))/;
+
 function isRemark(phrase: string, reader: ChordReader): boolean {
   const words = phrase.slice(1, -1).split(' ').filter(Boolean);
   const tokens = words.flatMap(reader.readWord);
@@ -36,9 +38,16 @@ export function countTokens(tokens: Token[], kind: Token['kind']): number {
   return countWhere(tokens, (token) => token.kind === kind);
 }
 
+/** Whether `text` starts like a chord symbol and unlike any word, although it may not parse: `Am7(addD)`. */
+export function hasChordShape(text: string): boolean {
+  return CHORD_SHAPE_PATTERN.test(text);
+}
+
+/** A word with the shape of a chord does not count against the row. */
 export function isChordRow(tokens: Token[]): boolean {
   const chordCount = countTokens(tokens, 'chord');
-  return chordCount > 0 && chordCount / (chordCount + countTokens(tokens, 'word')) >= MIN_CHORD_SHARE;
+  const wordCount = countWhere(tokens, ({ kind, text }) => kind === 'word' && !hasChordShape(text));
+  return chordCount > 0 && chordCount / (chordCount + wordCount) >= MIN_CHORD_SHARE;
 }
 
 /** Reads the words of a chord row again, now that they are known to stand among chords. */

@@ -4,7 +4,7 @@ import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
 import { findEdgeRanges, findInlineRanges } from './inlineChords';
 import { createInlineLine } from './inlineLine';
 import { parseMetadataRow } from './metadata';
-import { isBlankRow, type CharacterBox, getMainBox, type Row } from './row';
+import { isBlankRow, getMainBox, getStyleKey, type CharacterBox, type Row } from './row';
 import { parseSectionLabel } from './sectionLabel';
 import { isRule, isTablature } from './specialRows';
 import { splitLabel } from './splitLabel';
@@ -19,6 +19,7 @@ export type ClassifiedRow = RowRole & {
   row: Row;
   /** The row's main style. Undefined in plain text. */
   style: CharacterBox | undefined;
+  styleKey: string;
   /** A section label that stood at the start of the row and is no longer in its text. */
   leadingLabel?: string;
 };
@@ -60,7 +61,8 @@ export function classifyRows(sourceRows: Row[], reader: ChordReader): Classified
   );
 
   return tokenizedRows.map(({ row, leadingLabel, tokens, role }, index) => {
-    const common = { row, leadingLabel, style: getMainBox(row) };
+    const style = getMainBox(row);
+    const common = { row, leadingLabel, style, styleKey: getStyleKey(style) };
     let ranges = role.kind === 'tab' ? [] : (rangesByRow[index] ?? []);
     if (ranges.length === 0 && role.kind === 'text') ranges = findEdgeRanges(row, tokens);
     if (ranges.length === 0 || parseMetadataRow(row.text)?.remainder === '') return { ...common, ...role };

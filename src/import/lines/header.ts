@@ -1,14 +1,18 @@
 import type { ClassifiedRow } from './classifyRows';
 import { parseMetadataRow, type SongFields } from './metadata';
-import { getStyleKey, hasSameStyle } from './row';
-import { findMaximum, groupBy } from './statistics';
+import { collectStyles, type SongStyles } from './songStyles';
+import { findTitle } from './title';
 
-/** More rows than this in the lyric style, with no break between them, are a stanza. */
-const MAX_PLAIN_HEADER_ROW_COUNT = 3;
-const MAX_PLAIN_TITLE_LENGTH = 70;
-const MAX_ARTIST_ROW_LENGTH = 80;
-const TITLE_MIN_SIZE_RATIO = 1.1;
-const NOT_ARTIST_PATTERN = /^[([]|https?:|www\.|[:!?]|^\P{L}*$/u;
+/** A header has at most this many rows under its title that look like lyrics. */
+const MAX_PLAIN_CREDIT_ROW_COUNT = 2;
+const MAX_ARTIST_LENGTH = 80;
+/** `Tune: Nicaea`, an address, or a credit. */
+const HEADER_TEXT_PATTERN = /^\p{Lu}[\p{L} ]{1,20}: +\S|https?:\/\/|^[Bb]y \p{Lu}/u;
+const ARTIST_PATTERN = /^(?:by:? )?\(?([\p{L}\d'‘"“][^:!?[\]]*?)\)?(?:,? [-–] \d{4}|, \d{4})?$/iu;
+/** A reference to a hymnal, or a playing instruction. */
+const NOT_ARTIST_PATTERN =
+  /\b(?:n|no|p)\. ?\d|^\P{L}*$|www\.|\b(?:strum|slow|swing|moderate|intro|chords?|notes?|play|capo)/iu;
+const CREDIT_SEPARATOR_PATTERN = / {3,}| [·|•] /;
 
 export interface SongHeader {
   fields: SongFields;
@@ -16,50 +20,16 @@ export interface SongHeader {
   bodyRows: ClassifiedRow[];
 }
 
-/** A large song number or initial before the title is not part of it. */
-function getTitleText({ row, style }: ClassifiedRow, text: string): string {
-  const firstBox = row.boxes?.[0];
-  const hasNumber = firstBox && style && !hasSameStyle(firstBox, style);
-  return hasNumber ? text.replace(/^(?:\d+\.?|\S) +/, '') : text;
-}
-
-function parseTitle(text: string): SongFields {
-  const [title = '', ...others] = text.trim().split(/ {5,}/);
-  const match = /^(.+?)(?: (?:chords|tab) by | [-–—] )(.+)$/i.exec(title.replace(/\s+/g, ' '));
-  return match ? { title: match[1], author: match[2] } : { title, ...(others[0] && { author: others[0] }) };
-}
-
-function findTitleIndex(headRows: ClassifiedRow[], lyricStyle: ClassifiedRow['style']): number {
-  const candidates = headRows.filter(({ kind, row }) => kind === 'text' && /[\p{L}\d]/u.test(row.text));
-  const largest = findMaximum(
-    candidates.filter(({ row }) => /\p{L}/u.test(row.text)),
-    ({ style }) => style?.fontSize ?? 0,
-  );
-  if (largest?.style && lyricStyle && largest.style.fontSize >= lyricStyle.fontSize * TITLE_MIN_SIZE_RATIO)
-    return headRows.indexOf(largest);
-  const first = candidates.find(({ style }) => (style?.fontSize ?? 0) >= (largest?.style?.fontSize ?? 0));
-  if (!first) return -1;
-  const index = headRows.indexOf(first);
-  if (getStyleKey(first.style) !== getStyleKey(lyricStyle)) return index;
-  const blockEnd = headRows.findIndex(({ kind }, other) => other > index && kind !== 'text');
-  const blockLength = (blockEnd < 0 ? headRows.length : blockEnd) - index;
-  const text = first.row.text.trim();
-  return blockLength <= MAX_PLAIN_HEADER_ROW_COUNT && text.length <= MAX_PLAIN_TITLE_LENGTH && !text.endsWith(',')
-    ? index
-    : -1;
-}
-
-/** Moves the fields out of the rows that give them. In the body only a row that holds nothing else counts. */
-function extractFields(rows: ClassifiedRow[], knownFields: SongFields): { fields: SongFields; rows: ClassifiedRow[] } {
-  const headLength = countHeadRows(rows);
+/** Moves the fields out of the rows that give them. After the first chord only a row with nothing else counts. */
+function extractFields(rows: ClassifiedRow[], knownFields: SongFields): SongHeader {
   let fields = knownFields;
-  const keptRows = rows.flatMap((classifiedRow, index): ClassifiedRow[] => {
+  let isInBody = false;
+  const bodyRows = rows.flatMap((classifiedRow): ClassifiedRow[] => {
     const { kind, row } = classifiedRow;
+    isInBody ||= kind === 'chords' || kind === 'inline';
     const metadata = kind === 'text' ? parseMetadataRow(row.text) : null;
-    if (!metadata) return [classifiedRow];
-    const isInBody = index >= headLength;
-    if (isInBody && metadata.remainder !== '') return [classifiedRow];
-    // A second key or tempo is a change in the middle of the song.
+    if (!metadata || (isInBody && metadata.remainder !== '')) return [classifiedRow];
+    // A second key, tempo or time signature is a change in the middle of the song.
     const isChange = Object.entries(metadata.fields).some(
       ([name, value]) => (fields[name as keyof SongFields] ?? value) !== value,
     );
@@ -67,72 +37,70 @@ function extractFields(rows: ClassifiedRow[], knownFields: SongFields): { fields
     if (isChange) return [{ ...classifiedRow, kind: 'comment' }];
     return metadata.remainder === '' ? [] : [{ ...classifiedRow, row: { text: metadata.remainder } }];
   });
-  return { fields, rows: keptRows };
+  return { fields, bodyRows };
 }
 
-function countHeadRows(rows: ClassifiedRow[]): number {
-  const bodyIndex = rows.findIndex(
-    ({ kind, leadingLabel }) => leadingLabel !== undefined || !['text', 'blank', 'comment'].includes(kind),
-  );
-  return bodyIndex < 0 ? rows.length : bodyIndex;
+function countLeadingTextRows(rows: ClassifiedRow[]): number {
+  const index = rows.findIndex(({ kind, leadingLabel }) => kind !== 'text' || leadingLabel !== undefined);
+  return index < 0 ? rows.length : index;
 }
 
-/** Separates the title, the artist and the other printed fields from the song's rows. */
-export function extractHeader(songRows: ClassifiedRow[], knownFields: SongFields): SongHeader {
-  const { fields, rows } = extractFields(songRows, knownFields);
-  const headRows = rows.slice(0, countHeadRows(rows));
-  const lyricRowsByStyle = groupBy(
-    rows.filter(({ kind }) => kind === 'text' || kind === 'inline'),
-    ({ style }) => getStyleKey(style),
-  );
-  const lyricStyle = findMaximum(lyricRowsByStyle.values(), (styleRows) => styleRows.length)?.at(-1)?.style;
-  const titleIndex = fields.title === undefined ? findTitleIndex(headRows, lyricStyle) : -1;
-  const titleRow = headRows[titleIndex];
-  if (!titleRow) return { fields, bodyRows: rows };
-
-  const hasLyricStyle = ({ style }: ClassifiedRow) => getStyleKey(style) === getStyleKey(lyricStyle);
-  const titleFields = parseTitle(getTitleText(titleRow, titleRow.row.text));
-  const bodyRows: ClassifiedRow[] = headRows
-    .slice(0, titleIndex)
-    .flatMap((row) => (row.kind === 'text' && hasLyricStyle(row) ? { ...row, kind: 'comment' } : []));
-  const blocks = splitAtBlankRows(headRows.slice(titleIndex + 1));
-  let artist: string | undefined;
-  blocks.forEach((block, blockIndex) => {
-    // The last block runs into the first chord row or label, so in the lyric style it may be the start of a stanza.
-    const touchesChords = blockIndex === blocks.length - 1 && rows[headRows.length]?.kind !== 'section';
-    const isTitleBlock =
-      blockIndex === 0 && block.length < MAX_PLAIN_HEADER_ROW_COUNT && !(touchesChords && !hasLyricStyle(titleRow));
-    for (const row of block) {
-      const text = row.row.text.trim();
-      const isHeaderRow =
-        row.kind === 'text' &&
-        (isTitleBlock || !hasLyricStyle(row) || /^by \p{Lu}/iu.test(text)) &&
-        !(block.length > MAX_PLAIN_HEADER_ROW_COUNT + 1);
-      const isArtist =
-        isHeaderRow &&
-        artist === undefined &&
-        blockIndex <= 1 &&
-        text.length <= MAX_ARTIST_ROW_LENGTH &&
-        !NOT_ARTIST_PATTERN.test(text.replace(/^by:/i, ''));
-      if (isArtist) artist = text.replace(/^by:? /i, '');
-      else bodyRows.push(isHeaderRow ? { ...row, kind: 'comment' } : row);
-    }
-    if (blockIndex < blocks.length - 1) bodyRows.push({ kind: 'blank', row: { text: '' }, style: undefined });
-  });
-  // `Title - Subtitle` stays whole when the artist is printed separately.
-  const hasCredit = (artist ?? fields.artist ?? fields.author) !== undefined;
-  const title = hasCredit ? getTitleText(titleRow, titleRow.row.text).trim().split(/ {5,}/)[0] : titleFields.title;
-  return {
-    fields: { ...titleFields, title, ...(artist && { artist }), ...fields },
-    bodyRows: bodyRows.concat(rows.slice(headRows.length)),
-  };
-}
-
-function splitAtBlankRows(rows: ClassifiedRow[]): ClassifiedRow[][] {
-  const blocks: ClassifiedRow[][] = [[]];
-  for (const row of rows) {
-    if (row.kind === 'blank') blocks.push([]);
-    else blocks.at(-1)?.push(row);
+/** Counts the rows after the title that are credits and notes. The first stanza may have no chords, and is not. */
+function countCreditRows(rows: ClassifiedRow[], styles: SongStyles, isTitleStyled: boolean): number {
+  const start = rows[0]?.kind === 'blank' && isTitleStyled ? 1 : 0;
+  const blockEnd = start + countLeadingTextRows(rows.slice(start));
+  // Under a styled title, a row in the lyric style that runs into the chords is the first lyric.
+  const isBlockClosed = !isTitleStyled || ['blank', 'section'].includes(rows[blockEnd]?.kind ?? '');
+  let count = isBlockClosed && blockEnd <= MAX_PLAIN_CREDIT_ROW_COUNT ? blockEnd : 0;
+  const lyricFontSize = styles.mainLyricStyle?.fontSize ?? 0;
+  for (let index = count; index < rows.length; index++) {
+    const { kind, row, style, styleKey, leadingLabel } = rows[index] as ClassifiedRow;
+    if (kind === 'blank') continue;
+    const isStanzaStyle =
+      styles.lyricKeys.has(styleKey) || (style?.fontSize === lyricFontSize && index > MAX_PLAIN_CREDIT_ROW_COUNT);
+    if (kind !== 'text' || leadingLabel || (isStanzaStyle && !HEADER_TEXT_PATTERN.test(row.text.trim()))) break;
+    count = index + 1;
   }
-  return blocks;
+  return count;
+}
+
+/** Takes the artist from the first credit row. The other credits become comments. */
+function readCredits(creditRows: ClassifiedRow[]): { artist: string | undefined; commentRows: ClassifiedRow[] } {
+  const commentRows = creditRows.map((row): ClassifiedRow => (row.kind === 'text' ? { ...row, kind: 'comment' } : row));
+  const index = creditRows.findIndex(({ kind }) => kind === 'text');
+  const [credit = '', ...otherCredits] = creditRows[index]?.row.text.trim().split(CREDIT_SEPARATOR_PATTERN) ?? [];
+  const isName =
+    credit.length <= MAX_ARTIST_LENGTH && !NOT_ARTIST_PATTERN.test(credit) && !/^\((?:\S+ ){4}|^\(\p{Ll}/u.test(credit);
+  const name = isName ? ARTIST_PATTERN.exec(credit)?.[1] : undefined;
+  if (!name) return { artist: undefined, commentRows };
+  const rest =
+    otherCredits.length > 0
+      ? [{ ...(commentRows[index] as ClassifiedRow), row: { text: otherCredits.join(' · ') } }]
+      : [];
+  const artist = name.includes('(') && credit.endsWith(')') && !name.endsWith(')') ? `${name})` : name;
+  return { artist, commentRows: [...rest, ...commentRows.slice(index + 1)] };
+}
+
+/** Separates the title, the artist and the other printed fields from the song's rows. `knownFields` win. */
+export function extractHeader(songRows: ClassifiedRow[], knownFields: SongFields): SongHeader {
+  const { fields, bodyRows: rows } = extractFields(songRows, knownFields);
+  const styles = collectStyles(rows);
+  const title = fields.title === undefined ? findTitle(rows, styles) : null;
+  if (!title) return { fields, bodyRows: rows };
+
+  const followingRows = rows.slice(title.endIndex);
+  const creditRowCount = countCreditRows(followingRows, styles, title.isStyled);
+  const { artist, commentRows } = readCredits(followingRows.slice(0, creditRowCount));
+  // Small print above the title is a running header.
+  const notesAbove = rows
+    .slice(0, title.startIndex)
+    .filter(({ kind, style }) => kind === 'text' && (style?.fontSize ?? 0) >= (styles.mainLyricStyle?.fontSize ?? 0))
+    .map((row): ClassifiedRow => ({ ...row, kind: 'comment' }));
+  const hasCredit = (artist ?? fields.artist ?? fields.author) !== undefined;
+  const [, titlePart, artistPart] =
+    (hasCredit ? null : /^(.+?)(?: (?:chords|tab) by | [-–—] | {5,})(.+)$/i.exec(title.text)) ?? [];
+  return {
+    fields: { title: titlePart ?? title.text, artist: artist ?? artistPart, ...fields },
+    bodyRows: [...notesAbove, ...commentRows, ...followingRows.slice(creditRowCount)],
+  };
 }

@@ -1,7 +1,8 @@
 import type { ChordReader, Token } from './chordReader';
 import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
-import { getMainBox, getStyleKey, hasSameStyle, type Row } from './row';
-import { countWhere, groupBy } from './statistics';
+import type { Row } from './row';
+import { groupBy } from './statistics';
+import { listStyledWords } from './styledWords';
 
 /** A range of a row's text that holds chords instead of lyrics. */
 export interface InlineRange {
@@ -44,53 +45,24 @@ function findParenthesisRanges({ text }: Row, reader: ChordReader): InlineRange[
   });
 }
 
-interface StyledWord extends InlineRange {
-  rowIndex: number;
-  styleKey: string;
-  isChord: boolean;
-}
-
-/** Lists the words of a row that are printed in another style than its lyrics, as raised or colored chords are. */
-function listStyledWords(row: Row, rowIndex: number, reader: ChordReader): StyledWord[] {
-  const { text, boxes = [] } = row;
-  const mainBox = getMainBox(row);
-  const isStyled = (index: number) => {
-    const box = boxes[index];
-    return box !== undefined && mainBox !== undefined && text[index] !== ' ' && !hasSameStyle(box, mainBox);
-  };
-  const words: StyledWord[] = [];
-  for (let start = 0; start < boxes.length; start++) {
-    if (!isStyled(start)) continue;
-    let end = start + 1;
-    while (isStyled(end)) end++;
-    const tokens = reader.readChordRowWord(text.slice(start, end));
-    if (tokens.some(({ kind }) => kind !== 'marker')) {
-      const isChord = isChordRow(tokens);
-      words.push({
-        start,
-        end,
-        tokens: tokens.map((token) => token.text),
-        rowIndex,
-        styleKey: getStyleKey(boxes[start]),
-        isChord,
-      });
-    }
-    start = end;
-  }
-  return words;
-}
-
+/** A style marks chords if nearly all the words that have it within lyric rows are chords. */
 function findStyledRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReader): InlineRange[][] {
-  const words = rows.flatMap((row, rowIndex) => (isLyricRow[rowIndex] ? listStyledWords(row, rowIndex, reader) : []));
-  const chordStyleKeys = new Set<string>();
-  for (const [styleKey, styleWords] of groupBy(words, (word) => word.styleKey)) {
-    const chordCount = countWhere(styleWords, (word) => word.isChord);
-    if (chordCount >= Math.max(MIN_STYLED_CHORD_COUNT, styleWords.length * MIN_STYLED_CHORD_SHARE))
-      chordStyleKeys.add(styleKey);
+  const words = rows
+    .flatMap((row, rowIndex) =>
+      isLyricRow[rowIndex]
+        ? listStyledWords(row).map((word) => ({ ...word, rowIndex, tokens: reader.readChordRowWord(word.text) }))
+        : [],
+    )
+    .filter(({ tokens }) => tokens.some(({ kind }) => kind !== 'marker'));
+  const rangesByRow = rows.map((): InlineRange[] => []);
+  for (const styleWords of groupBy(words, ({ styleKey }) => styleKey).values()) {
+    const chordWords = styleWords.filter(({ tokens }) => isChordRow(tokens));
+    if (chordWords.length < Math.max(MIN_STYLED_CHORD_COUNT, styleWords.length * MIN_STYLED_CHORD_SHARE)) continue;
+    for (const { rowIndex, start, end, tokens } of chordWords) {
+      rangesByRow[rowIndex]?.push({ start, end, tokens: tokens.map(({ text }) => text) });
+    }
   }
-  const chordWords = words.filter((word) => word.isChord && chordStyleKeys.has(word.styleKey));
-  const wordsByRow = groupBy(chordWords, (word) => word.rowIndex);
-  return rows.map((_, rowIndex) => wordsByRow.get(rowIndex) ?? []);
+  return rangesByRow.map((ranges) => ranges.sort((a, b) => a.start - b.start));
 }
 
 /**

@@ -2,6 +2,7 @@ import { createChordLyricLine, type Line, type PlacedChord } from '../../song/li
 import type { ChordReader } from './chordReader';
 import { countTokens, tokenizeRow } from './chordRow';
 import type { InlineRange } from './inlineChords';
+import { joinSplitWords } from './joinSplitWords';
 
 /** Creates a `chord` line from tokens in order, one space apart. */
 function createChordLine(tokens: string[]): Line {
@@ -54,5 +55,5 @@ export function createInlineLine(text: string, ranges: InlineRange[], reader: Ch
     index = range.end;
   }
   appendLyric(text.length);
-  return createChordLyricLine(lyric.trimEnd(), chords);
+  return joinSplitWords({ text: lyric, chords }, false);
 }

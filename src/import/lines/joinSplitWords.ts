@@ -1,36 +1,62 @@
-import { createChordLyricLine, type Line } from '../../song/line';
+import { createChordLyricLine, type Line, type PlacedChord } from '../../song/line';
 import type { PlacedRow } from './placeChords';
 
-/** Spaces and hyphens between two characters of a lyric, and the indentation before it. */
-const FILLER_PATTERN = /[ -]{2,}| /g;
+const FILLER_PATTERN = /[ -]+/g;
 const LETTER_PATTERN = /[\p{L}\p{M}'’]/u;
 const CLOSING_PUNCTUATION_PATTERN = /[,.;:!?)]/;
+/** A dash before one of these is punctuation: no word ends in such a syllable. */
+const CLAUSE_START_PATTERN = /^(?:and|but|yet|the|you|your|that|this|with|when|who|what|oh|we|she|they)(?!\p{L})/u;
 
-/** Whether `after` can continue the word that ends in `before`: it is no capital after a small letter. */
-function continuesWord(before: string, after: string): boolean {
-  const startsSentence = after !== after.toLowerCase() && before !== before.toUpperCase();
-  return LETTER_PATTERN.test(before) && LETTER_PATTERN.test(after) && !startsSentence;
+/** A run of spaces and hyphens in a lyric, with the chords around it. */
+interface Filler {
+  text: string;
+  start: number;
+  previousChord: PlacedChord | undefined;
+  hasChordInside: boolean;
+  hasChordAfter: boolean;
 }
 
-/** Returns what stays of the filler at `start`. `chordCount` counts the chords in it; `hasChordAfter` the one after. */
-function reduceFiller(
-  row: PlacedRow,
-  filler: string,
-  start: number,
-  chordCount: number,
-  hasChordAfter: boolean,
-  drawsSpaces: boolean,
-): string {
-  const before = row.text.charAt(start - 1);
-  const after = row.text.charAt(start + filler.length);
-  const isWordSplit = (hasChordAfter || chordCount > 0) && continuesWord(before, after);
-  if (isWordSplit && /^ +-[ -]*$/.test(filler)) return filler.endsWith(' ') ? '' : '-';
-  if (isWordSplit && filler.startsWith('-')) return row.boxes || filler.endsWith(' ') ? '-' : filler;
-  if (!row.boxes) return filler;
-  const isUndrawn = row.boxes.slice(start, start + filler.length).every((box) => box.isGap);
-  if (isUndrawn && ((isWordSplit && drawsSpaces) || (hasChordAfter && CLOSING_PUNCTUATION_PATTERN.test(after))))
-    return '';
-  return chordCount > 0 ? filler : filler.replace(/ +/g, ' ');
+/** Whether a chord interrupts a word at `filler`: letters on both sides, and no new sentence or clause. */
+function splitsWord({ text }: PlacedRow, filler: Filler): boolean {
+  const end = filler.start + filler.text.length;
+  const [before, after] = [text.charAt(filler.start - 1), text.charAt(end)];
+  const startsSentence = after !== after.toLowerCase() && before !== before.toUpperCase();
+  const startsClause = filler.text.startsWith(' ') && CLAUSE_START_PATTERN.test(text.slice(end, end + 5));
+  return (
+    (filler.hasChordAfter || filler.hasChordInside) &&
+    LETTER_PATTERN.test(before) &&
+    LETTER_PATTERN.test(after) &&
+    !startsSentence &&
+    !startsClause
+  );
+}
+
+/** A spaced or repeated hyphen is padding, as is a printed one under a chord that is longer than its syllable. */
+function reduceHyphens({ boxes }: PlacedRow, { text, start, previousChord, hasChordAfter }: Filler): string {
+  if (text.startsWith(' ')) return text.endsWith(' ') ? '' : '-';
+  const isUnderChord = previousChord !== undefined && start - previousChord.pos <= previousChord.chord.length;
+  const isPadding = text.lastIndexOf('-') > 0 || (boxes !== undefined && hasChordAfter && isUnderChord);
+  return isPadding ? '' : '-';
+}
+
+function reduceFiller(row: PlacedRow, filler: Filler, drawsSpaces: boolean): string {
+  const { text, start, hasChordInside, hasChordAfter } = filler;
+  if (text === ' ' && !hasChordAfter) return text;
+  const isInsideWord = splitsWord(row, filler);
+  if (isInsideWord && text.includes('-')) return reduceHyphens(row, filler);
+  if (!row.boxes) return text;
+  const isUndrawn = row.boxes.slice(start, start + text.length).every((box) => box.isGap);
+  const isBeforePunctuation = CLOSING_PUNCTUATION_PATTERN.test(row.text.charAt(start + text.length));
+  if (isUndrawn && ((isInsideWord && drawsSpaces) || (hasChordAfter && isBeforePunctuation))) return '';
+  return hasChordInside ? text : text.replace(/ +/g, ' ');
+}
+
+function removeIndent(text: string, chords: PlacedChord[]): Line {
+  const indent = Math.min(Math.max(0, text.search(/\S/)), chords[0]?.pos ?? Infinity);
+  return createChordLyricLine(
+    text.slice(indent).trimEnd(),
+    chords.map(({ pos, chord }) => ({ pos: pos - indent, chord })),
+  );
 }
 
 /**
@@ -39,36 +65,34 @@ function reduceFiller(
  * a gap without a space character is inside a word.
  */
 export function joinSplitWords(row: PlacedRow, drawsSpaces: boolean): Line {
-  const chords = row.chords.map((chord) => ({ ...chord }));
+  const movedChords: PlacedChord[] = [];
   let text = '';
   let copiedLength = 0;
-  let chordIndex = 0;
   /** Moves the chords before `end` to their place in `text`, which holds the row up to `copiedLength`. */
   function moveChords(end: number, maxPos: number): void {
-    for (let chord = chords[chordIndex]; chord && chord.pos < end; chord = chords[++chordIndex]) {
-      chord.pos = Math.min(chord.pos - copiedLength + text.length, maxPos);
+    for (let next = row.chords[movedChords.length]; next && next.pos < end; next = row.chords[movedChords.length]) {
+      movedChords.push({ pos: Math.min(next.pos - copiedLength + text.length, maxPos), chord: next.chord });
     }
   }
-  for (const { 0: filler, index: start } of row.text.matchAll(FILLER_PATTERN)) {
-    const end = start + filler.length;
+  for (const { 0: fillerText, index: start } of row.text.matchAll(FILLER_PATTERN)) {
+    const end = start + fillerText.length;
     moveChords(start, Infinity);
-    let chordCount = 0;
-    while ((chords[chordIndex + chordCount]?.pos ?? Infinity) < end) chordCount++;
-    const hasChordAfter = chords[chordIndex + chordCount]?.pos === end;
-    const keptFiller = reduceFiller(row, filler, start, chordCount, hasChordAfter, drawsSpaces);
-    const keptText = row.text.slice(copiedLength, start) + keptFiller;
+    let afterIndex = movedChords.length;
+    while ((row.chords[afterIndex]?.pos ?? Infinity) < end) afterIndex++;
+    const filler = {
+      text: fillerText,
+      start,
+      previousChord: row.chords[movedChords.length - 1],
+      hasChordInside: afterIndex > movedChords.length,
+      hasChordAfter: row.chords[afterIndex]?.pos === end,
+    };
+    const keptText = row.text.slice(copiedLength, start) + reduceFiller(row, filler, drawsSpaces);
     moveChords(end, text.length + keptText.length);
     text += keptText;
     copiedLength = end;
   }
   moveChords(Infinity, Infinity);
-  text += row.text.slice(copiedLength);
-
-  const indent = Math.min(Math.max(0, text.search(/\S/)), chords[0]?.pos ?? Infinity);
-  return createChordLyricLine(
-    text.slice(indent).trimEnd(),
-    chords.map(({ pos, chord }) => ({ pos: pos - indent, chord })),
-  );
+  return removeIndent(text + row.text.slice(copiedLength), movedChords);
 }
 
 /** Whether the page draws a space character before the words that carry a chord, as opposed to leaving a gap. */

@@ -20,9 +20,9 @@ export interface MetadataRow {
 const SEPARATOR = String.raw`\s*(?:[:=–-]\s*)?`;
 const NOTE = '(?:Do|R[eé]|Mi|Fa|Sol|La|Si|[A-H](?:is|es|s)?)';
 const KEY_VALUE = String.raw`${NOTE}(?:[#b♯♭]|[ -](?:flat|sharp))?(?:[ -]?(?:major|minor|maj|min|dur|moll|ma[yi]or|menor|maggiore|minore|majeur|mineur)|mi|m|-)?`;
-const KEY_NAME = '(?:original )?(?:key(?: of)?|tom|tono|tonalidade?|tonalit[àé]|tonart|toonsoort)';
+const KEY_NAME = '(?<!original )(?:key(?: of)?|tom|tono|tonalidade?|tonalit[àé]|tonart|toonsoort)';
 const CAPO_NAME = '(?:capo(?:traste|tasto|dastre)?|kapo(?:daster)?|cejilla)';
-const CAPO_VALUE = String.raw`(?:(?:on|at|in|na|no|en|al|el|im|fret|traste|bund) ){0,3}(\d{1,2}|[IVX]{1,4}(?!\p{L})|none|no)(?:st|nd|rd|th|[ªº°.]|e)?(?: (?:fret|casa|traste|tasto|bund|case))?`;
+const CAPO_VALUE = String.raw`(?:(?:on|at|in|na|no|en|al|el|im|fret|traste|bund) ){0,3}(\d{1,2}|[IVX]{1,4}(?!\p{L})|none|no)(?:st|nd|rd|th|[ªº°.]|e)?(?: (?:fret|casa|traste|tasto|bund|case))?(?: \(\S{1,6} shapes\))?`;
 
 function createFieldPattern(source: string): RegExp {
   return new RegExp(String.raw`(?<![\p{L}\d/])(?:${source})(?![\p{L}\d#/])`, 'iu');
@@ -43,13 +43,20 @@ const AUTHOR_ROLE = '(?:words|music|lyrics|written|composed)';
 const ROW_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
   ['title', /^(?:title|song|t[ií]tulo|titre|titel|titolo)\s*:\s*(.+)/i],
   ['artist', /^(?:artist[ae]?|band|int[eé]rprete?|interpret|performer)\s*:\s*(.+)/i],
-  ['author', new RegExp(String.raw`^${AUTHOR_ROLE}(?: ?(?:and|&|/) ?${AUTHOR_ROLE})?(?: by:? |\s*:\s*)(.+)`, 'i')],
+  [
+    'author',
+    new RegExp(
+      String.raw`^${AUTHOR_ROLE}(?: ?(?:and|&|/) ?${AUTHOR_ROLE})?(?: by:? |\s*:\s*)(.+?)(?:(?: \||[,;]) ${AUTHOR_ROLE} by .*)?$`,
+      'i',
+    ),
+  ],
   ['author', /^(?:author|composer|autore?|auteur|composi[cç][aã]o(?: de)?)\s*:\s*(.+)/i],
   ['copyright', /^copyright\s*:\s*(.+)/i],
-  ['copyright', /^((?:©|copyright\b|\(c\) ?(?:19|20)\d\d).*)/i],
+  ['copyright', /^(.*(?:©|\(c\) ?(?:19|20)\d\d).*|(?:copyright|public domain)\b.*)/i],
 ];
 const FIELD_HINT_PATTERN = /\d|key|to[mno]|[ck]apo|cejilla/i;
-const REMAINDER_PUNCTUATION_PATTERN = /\(\s*\)|\[\s*\]|^[\s|·•,;:\]–-]+|[\s|·•,;:[–-]+$/g;
+const EMPTY_BRACKETS_PATTERN = /\(\s*\)|\[\s*\]/g;
+const OUTER_SEPARATOR_PATTERN = /^[\s|·•,;:–-]+|[\s|·•,;:–-]+$/g;
 const MAX_METADATA_ROW_LENGTH = 300;
 
 /** Reads the song fields in one row, such as `Key: G | Tempo: 72`. Returns null for a row without any. */
@@ -66,7 +73,7 @@ export function parseMetadataRow(text: string): MetadataRow | null {
     remainder = remainder.replace(match[0], '');
   }
   if (Object.keys(fields).length > 0) {
-    remainder = remainder.replace(REMAINDER_PUNCTUATION_PATTERN, '').replace(REMAINDER_PUNCTUATION_PATTERN, '');
+    remainder = remainder.replace(EMPTY_BRACKETS_PATTERN, '').replace(OUTER_SEPARATOR_PATTERN, '');
   }
   for (const [name, pattern] of ROW_FIELD_PATTERNS) {
     const value = pattern.exec(remainder)?.[1];

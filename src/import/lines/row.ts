@@ -16,6 +16,8 @@ export interface Row {
   boxes?: CharacterBox[];
   /** Points from the previous row's baseline. Absent at the top of a column and in plain text. */
   gapAbove?: number;
+  /** Points from the row's end to the right edge of its column. Absent in plain text. */
+  freeWidth?: number;
 }
 
 export function isBlankRow(row: Row): boolean {

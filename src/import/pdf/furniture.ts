@@ -17,6 +17,8 @@ const FOOTER_HEIGHT_SHARE = 0.1;
 const SEGMENT_MAX_GAP_EM = 1.5;
 /** The gap that sets a header or footer apart from the song. */
 const MIN_MARGIN_GAP_EM = 2;
+/** A footer in the size of the lyrics needs more than a stanza break above it. */
+const MIN_LONE_FOOTER_GAP_EM = 3.2;
 const SMALL_PRINT_MAX_SIZE_RATIO = 0.93;
 const PAGE_NUMBER_PATTERN = /^[-–— ]*\d{1,3}[-–— ]*$/;
 const PAGE_LABEL_PATTERN =
@@ -71,7 +73,10 @@ function isFurnitureByItself(segment: MarginSegment, page: WordPage, pageCount: 
     return true;
   if (PAGE_NUMBER_PATTERN.test(text)) return isOutermost && (isFooter || isSetApart);
   const isInFooter = isFooter && isSetApart && y > page.height * (1 - FOOTER_HEIGHT_SHARE);
-  return isInFooter && fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO && !parseMetadataRow(text);
+  const isSmall = fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO;
+  const isAlone =
+    isOutermost && !page.words.some((word) => word.y < y - fontSize && word.y > y - MIN_LONE_FOOTER_GAP_EM * fontSize);
+  return isInFooter && (isSmall || isAlone) && !parseMetadataRow(text) && parseSectionLabel(text) === null;
 }
 
 /** Of a text that repeats at one position, the first page keeps a header, which may be the title, and any field. */

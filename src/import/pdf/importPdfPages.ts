@@ -8,6 +8,7 @@ import type { GlyphPage } from './glyph';
 import { normalizeGlyphs } from './normalizeGlyphs';
 import { isReadable } from './readability';
 import { createRows } from './rows';
+import { removeSongMap } from './songMap';
 import { splitSongs } from './splitSongs';
 import { findWords, getBodyFontSize } from './words';
 
@@ -25,7 +26,7 @@ export function importPdfPages(glyphPages: GlyphPage[], sourceFileName: string):
   const isChordWord = createChordWordTest();
   const pagesWithoutDiagrams = pages.map(({ height, words }) => ({
     height,
-    words: removeDiagrams(words, bodyFontSize, isChordWord),
+    words: removeDiagrams(removeSongMap(words), bodyFontSize, isChordWord),
   }));
   const rowsByPage = removeFurniture(pagesWithoutDiagrams, bodyFontSize, isChordWord).map((words) =>
     splitIntoBlocks(words, bodyFontSize, isChordWord).flatMap(createRows),

@@ -5,7 +5,7 @@ export const UNREADABLE_TEXT = '\ufffd';
 /** Stands for any pictogram, such as the dot of a chord diagram. */
 export const PICTOGRAM_TEXT = '●';
 
-const PICTOGRAM_FONT_PATTERN = /dingbat|wingding|webding|awesome|icons|fretboard/i;
+const PICTOGRAM_FONT_PATTERN = /dingbat|wingding|webding|awesome|icons|fretboard|ForChordPro|ChordProSymbols/i;
 const TEX_MATH_FONT_PATTERN = /^(?:CMMI|LMMathItalic)/;
 const TEX_MATH_TEXTS: Partial<Record<string, string>> = { '[': '♭', ']': '♯' };
 /** TeX's text encodings put ligatures on control codes. Its bitmap fonts have no other mapping. */

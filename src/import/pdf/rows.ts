@@ -31,10 +31,7 @@ function isSameRow(upper: Baseline, lower: Baseline): boolean {
   if (lower.y - upper.y > fontSize * MAX_SCRIPT_OFFSET_EM) return false;
   const words = mergeWords(upper, lower);
   const isOverlapping = (word: Word, next?: Word) =>
-    next !== undefined &&
-    word.right - next.left > fontSize * MAX_SCRIPT_OVERLAP_EM &&
-    Math.abs(word.y - next.y) > fontSize * 0.2 &&
-    Math.max(word.fontSize, next.fontSize) > 0.85 * fontSize;
+    next !== undefined && word.y !== next.y && word.right - next.left > word.fontSize * MAX_SCRIPT_OVERLAP_EM;
   return !words.some((word, index) => isOverlapping(word, words[index + 1]));
 }
 
@@ -118,8 +115,11 @@ function createRow(baseline: Baseline): Row {
 export function createRows(words: Word[]): Row[] {
   const textWords = words.filter(({ text }) => text.replaceAll(PICTOGRAM_TEXT, '') !== '');
   const baselines = mergeScriptBaselines(groupByBaseline(textWords).map(createBaseline));
+  const getRight = (rowWords: Word[]) => rowWords.reduce((right, word) => Math.max(right, word.right), -Infinity);
+  const columnRight = getRight(textWords);
   return baselines.map((baseline, index) => {
     const previous = baselines[index - 1];
-    return previous ? { ...createRow(baseline), gapAbove: baseline.y - previous.y } : createRow(baseline);
+    const gapAbove = previous && baseline.y - previous.y;
+    return { ...createRow(baseline), gapAbove, freeWidth: columnRight - getRight(baseline.words) };
   });
 }

@@ -1,4 +1,4 @@
-import { groupByBaseline, type Word } from './words';
+import { groupByBaseline, MAX_SCRIPT_OFFSET_EM, type Word } from './words';
 
 /** Neighboring words on one baseline. */
 export interface Segment {
@@ -14,7 +14,7 @@ export interface Segment {
 /** Splits each baseline where a gap exceeds `maxGapEm`. Segments are ordered from the top, then from the left. */
 export function findSegments(words: Word[], maxGapEm: number): Segment[] {
   const segments: Segment[] = [];
-  for (const baseline of groupByBaseline(words)) {
+  for (const baseline of groupByBaseline(words, MAX_SCRIPT_OFFSET_EM)) {
     let segment: Segment | undefined;
     for (const word of baseline) {
       const { text, left, right, y, fontSize, drawIndex } = word;

@@ -70,13 +70,13 @@ function joinGlyphs(glyphs: Glyph[]): Word[] {
   return words;
 }
 
-/** Groups `words` by baseline, top to bottom and each left to right. */
-export function groupByBaseline(words: Word[]): Word[][] {
+/** Groups `words` whose baselines are within `toleranceEm`, top to bottom and each group left to right. */
+export function groupByBaseline(words: Word[], toleranceEm = BASELINE_TOLERANCE_EM): Word[][] {
   const baselines: Word[][] = [];
   let baseline: Word[] = [];
   for (const word of [...words].sort((a, b) => a.y - b.y)) {
     const first = baseline[0];
-    if (!first || word.y - first.y > Math.min(first.fontSize, word.fontSize) * BASELINE_TOLERANCE_EM)
+    if (!first || word.y - first.y > Math.min(first.fontSize, word.fontSize) * toleranceEm)
       baselines.push((baseline = []));
     baseline.push(word);
   }
