@@ -1,11 +1,11 @@
 import { useSettings } from '../../hooks/settings';
-import { toPitchClass } from '../../music/note';
 import { useServices } from '../../services/ServicesContext';
 import { getOriginalKeySetting, getSoundingKey, transposeToKey } from '../../song/keySetting';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { KeyGrid } from '../KeyGrid';
 import { CapoControls, type KeyControlsProps, type KeyUpdate } from './CapoControls';
+import { isOriginalSetting } from './isOriginalSetting';
 
 interface KeySheetProps extends KeyControlsProps {
   title?: string;
@@ -18,7 +18,6 @@ export function KeySheet({ title = 'Key', song, setting, onChange, onClose }: Ke
   const { haptics } = useServices();
   const { originalKey } = song;
   const originalSetting = getOriginalKeySetting(song);
-  const isOriginal = toPitchClass(setting.transposeSteps) === 0 && setting.capo === song.originalCapo;
 
   function changeKey(update: KeyUpdate) {
     haptics.playTick();
@@ -34,7 +33,7 @@ export function KeySheet({ title = 'Key', song, setting, onChange, onClose }: Ke
           title="Reset to original"
           variant="plain"
           shape="pill"
-          disabled={isOriginal}
+          disabled={isOriginalSetting(song, setting)}
           onPress={() => changeKey(() => originalSetting)}
         />
       }

@@ -1,0 +1,1 @@
+export { SetPlayerScreen as default } from '../../../screens/lead-sheet/SetPlayerScreen';

@@ -1,0 +1,23 @@
+import { clampFontSize, MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../song/song';
+import { Stepper } from '../Stepper';
+import { Text } from '../Text';
+
+interface FontSizeStepperProps {
+  fontSize: number;
+  /** `update` maps the latest size to the new one, so that fast taps lose no step. */
+  onChange: (update: (fontSize: number) => number) => void;
+}
+
+export function FontSizeStepper({ fontSize, onChange }: FontSizeStepperProps) {
+  return (
+    <Stepper
+      decreaseLabel="Smaller text"
+      increaseLabel="Larger text"
+      canDecrease={fontSize > MIN_FONT_SIZE}
+      canIncrease={fontSize < MAX_FONT_SIZE}
+      onStep={(step) => onChange((currentSize) => clampFontSize(currentSize + step))}
+    >
+      <Text variant="label" aria-live="polite">{`${fontSize} pt`}</Text>
+    </Stepper>
+  );
+}
