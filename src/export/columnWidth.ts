@@ -9,13 +9,10 @@ export function getCharacterWidth(character: string): number {
   return WIDE_PATTERN.test(character) ? 2 : 1;
 }
 
-/** Whether every UTF-16 index of `text` equals its column. */
-export function isNarrowText(text: string): boolean {
-  return NARROW_TEXT_PATTERN.test(text);
-}
+
 
 export function getTextWidth(text: string): number {
-  if (isNarrowText(text)) return text.length;
+  if (NARROW_TEXT_PATTERN.test(text)) return text.length;
   let width = 0;
   for (const character of text) width += getCharacterWidth(character);
   return width;

@@ -1,6 +1,6 @@
 import { createTokenDisplay, type DisplayToken } from '../song/chordDisplay';
+import { splitIntoCells } from '../song/layout/cells';
 import type { Line } from '../song/line';
-import { splitIntoSegments } from './chordSegments';
 import { getTextWidth } from './columnWidth';
 import type { ExportedSong } from './exportedSong';
 import { formatCopyright, listSongFacts } from './songFacts';
@@ -8,21 +8,21 @@ import { formatCopyright, listSongFacts } from './songFacts';
 export const SONG_SEPARATOR = '='.repeat(40);
 const WORD_CONNECTOR = ' - ';
 
-/** Widens the lyric wherever a token would touch the next one. */
+/** Widens the lyric wherever a token would touch the next one. A word that is widened gets a hyphen. */
 function formatChordLyricRows(line: Line, displayToken: DisplayToken): string[] {
-  const segments = splitIntoSegments(line, displayToken);
   let chordRow = '';
   let lyricRow = '';
-  segments.forEach(({ token, lyric, endsInsideWord }, index) => {
-    const tokenWidth = getTextWidth(token);
-    const isTooShort = index < segments.length - 1 && token !== '' && getTextWidth(lyric) <= tokenWidth;
-    const widenedLyric = isTooShort && endsInsideWord && lyric !== '' ? lyric + WORD_CONNECTOR : lyric;
-    const lyricWidth = getTextWidth(widenedLyric);
-    const width = Math.max(lyricWidth, token === '' ? 0 : tokenWidth + 1);
-    chordRow += token + ' '.repeat(width - tokenWidth);
-    lyricRow += widenedLyric + ' '.repeat(width - lyricWidth);
-  });
-  return line.type === 'chord' ? [chordRow.trimEnd()] : [chordRow.trimEnd(), lyricRow.trimEnd()];
+  for (const { token, lyric, gap, startsWord } of splitIntoCells(line, displayToken)) {
+    if (token) {
+      const chordRowWidth = getTextWidth(chordRow);
+      const missingWidth = chordRow === '' ? 0 : chordRowWidth + 1 - getTextWidth(lyricRow);
+      const isInsideWord = !startsWord && /\p{L}$/u.test(lyricRow) && /^\p{L}/u.test(lyric);
+      if (missingWidth > 0) lyricRow += (isInsideWord ? WORD_CONNECTOR : '').padEnd(missingWidth);
+      chordRow += ' '.repeat(getTextWidth(lyricRow) - chordRowWidth) + token.text;
+    }
+    lyricRow += lyric + ' '.repeat(gap);
+  }
+  return line.type === 'chord' ? [chordRow] : [chordRow, lyricRow.trimEnd()];
 }
 
 function formatRows(line: Line, displayToken: DisplayToken): string[] {

@@ -21,7 +21,6 @@ p { margin: 0; }
 .word, .segment { max-width: 100%; }
 .token, .lyric { display: block; min-height: 1.3em; white-space: pre-wrap; }
 .token { padding: 2pt 0.45em 0 0; font-size: 11pt; line-height: 1.15; min-height: 1.15em; color: #5f6668; }
-.token:empty { padding-right: 0; }
 .chord { color: #0a6c64; font-weight: 700; }
 .connected { display: flex; }
 .connected::after { content: ''; flex: 1; height: 0.72em; border-bottom: 0.5pt solid #9aa0a2; }

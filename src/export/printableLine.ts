@@ -1,56 +1,62 @@
-import type { DisplayToken } from '../song/chordDisplay';
+import type { DisplayedToken, DisplayToken } from '../song/chordDisplay';
+import { splitIntoCells, type Cell } from '../song/layout/cells';
 import type { Line } from '../song/line';
-import { splitIntoSegments, UNSPACED_SCRIPT_PATTERN, type ChordSegment } from './chordSegments';
+
+/** A token and the lyric that shares a box with it. */
+interface Segment {
+  token: DisplayedToken | null;
+  lyric: string;
+}
 
 /** A bold chord is at most this many times as wide as the same number of lyric characters. */
 const MAX_CHORD_WIDTH_RATIO = 2.5;
-const BREAK_PATTERN = new RegExp(String.raw`(?<=\s)(?=\S)|(?<=${UNSPACED_SCRIPT_PATTERN.source})(?=\p{L})`, 'u');
-const ENDS_AT_BREAK_PATTERN = new RegExp(String.raw`(?:^|\s|${UNSPACED_SCRIPT_PATTERN.source})$`);
 
 export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** Splits a segment where its lyric may wrap. The words under the token stay together, so that it opens no gap. */
-function splitSegment(segment: ChordSegment): ChordSegment[] {
-  const [firstWord = '', ...otherWords] = segment.lyric.split(BREAK_PATTERN);
-  const firstPart = { ...segment, lyric: firstWord };
-  const parts = [firstPart];
-  otherWords.forEach((word, index) => {
-    const isUnfinishedWord = segment.endsInsideWord && index === otherWords.length - 1;
-    const isUnderToken = firstPart.lyric.length < segment.token.length * MAX_CHORD_WIDTH_RATIO;
-    if (isUnderToken && !isUnfinishedWord) firstPart.lyric += word;
-    else parts.push({ ...segment, token: '', lyric: word });
+/** Groups `cells` into the units between which a line may wrap. The words under a token stay with it. */
+function groupIntoWords(cells: Cell[]): Segment[][] {
+  const words: Segment[][] = [];
+  let segment: Segment | undefined;
+  cells.forEach((cell, index) => {
+    const lyric = cell.lyric + ' '.repeat(cell.gap);
+    const coveredLength = (segment?.token?.text.length ?? 0) * MAX_CHORD_WIDTH_RATIO;
+    const hasTokenInside = cells[index + 1]?.startsWord === false;
+    if (segment && !cell.token && !hasTokenInside && segment.lyric.length < coveredLength) {
+      segment.lyric += lyric;
+      return;
+    }
+    segment = { token: cell.token, lyric };
+    if (cell.startsWord) words.push([]);
+    words.at(-1)?.push(segment);
   });
-  return parts.map((part, index) => ({ ...part, endsInsideWord: part.endsInsideWord && index === parts.length - 1 }));
+  return words;
 }
 
-function formatSegment({ token, isChord, lyric, endsInsideWord }: ChordSegment): string {
-  const tokenHtml = `<span class="token${isChord ? ' chord' : ''}">${escapeHtml(token)}</span>`;
-  const lyricHtml = `<span class="lyric${endsInsideWord ? ' connected' : ''}">${escapeHtml(lyric)}</span>`;
-  return `<span class="segment">${token === '' ? '' : tokenHtml}${lyricHtml}</span>`;
+function formatToken({ text, chord }: DisplayedToken, padding = ''): string {
+  return `<span class="token${chord ? ' chord' : ''}">${escapeHtml(text)}${padding}</span>`;
+}
+
+/** A rule connects two syllables that a wide token pushes apart. */
+function formatWord(segments: Segment[]): string {
+  const segmentsHtml = segments.map(({ token, lyric }, index) => {
+    const isConnected = index < segments.length - 1 && /\p{L}$/u.test(lyric);
+    const lyricHtml = `<span class="lyric${isConnected ? ' connected' : ''}">${escapeHtml(lyric)}</span>`;
+    return `<span class="segment">${token ? formatToken(token) : ''}${lyricHtml}</span>`;
+  });
+  return `<span class="word">${segmentsHtml.join('')}</span>`;
 }
 
 /** Each word is one box that holds its chords, so that the browser wraps between words in any font. */
 export function formatChordLyricHtml(line: Line, displayToken: DisplayToken): string {
-  let html = '';
-  let wordHtml = '';
-  const parts = splitIntoSegments(line, displayToken).flatMap(splitSegment);
-  parts.forEach((part, index) => {
-    wordHtml += formatSegment(part);
-    const endsWord = !part.endsInsideWord && ENDS_AT_BREAK_PATTERN.test(part.lyric);
-    if (!endsWord && index < parts.length - 1) return;
-    html += `<span class="word">${wordHtml}</span>`;
-    wordHtml = '';
-  });
-  return `<div class="line">${html}</div>`;
+  return `<div class="line">${groupIntoWords(splitIntoCells(line, displayToken)).map(formatWord).join('')}</div>`;
 }
 
 export function formatChordRowHtml({ chords }: Line, displayToken: DisplayToken): string {
   const tokensHtml = chords.map(({ pos, chord }, index) => {
-    const token = displayToken(chord);
     const gap = Math.max(1, (chords[index + 1]?.pos ?? 0) - pos - chord.length);
-    return `<span class="token${token.chord ? ' chord' : ''}">${escapeHtml(token.text)}${' '.repeat(gap)}</span>`;
+    return formatToken(displayToken(chord), ' '.repeat(gap));
   });
   return `<div class="line">${tokensHtml.join('')}</div>`;
 }

@@ -23,7 +23,7 @@ export interface EngravedPage {
   chordStyle: string;
 }
 
-const IMAGINARY_STAFF_HEIGHT_EM = 1.5;
+const IMAGINARY_STAFF_HEIGHT_EM = 1.2;
 
 function getLyricAreas(staves: Staff[], chordsByStaff: ChordSymbol[][]): LyricArea[] {
   return staves.map((staff, index) => {
@@ -39,10 +39,10 @@ function omitFragments(fragments: Fragment[], omittedFragments: Fragment[]): Fra
   return fragments.filter((fragment) => !omittedSet.has(fragment));
 }
 
-/** Chords may continue without a staff. An imaginary one below them gives their labels the usual distance. */
+/** Chords may continue without a staff. An imaginary one at their height sets how far above them a label may be. */
 function createFreeSystem(chords: ChordSymbol[]): System {
   const { y, fontSize } = chords[0] as ChordSymbol;
-  return { staff: { top: y, bottom: y + IMAGINARY_STAFF_HEIGHT_EM * fontSize }, chords, lyricRows: [] };
+  return { staff: { top: y - IMAGINARY_STAFF_HEIGHT_EM * fontSize, bottom: y }, chords, lyricRows: [] };
 }
 
 function listParts(chordRows: ChordSymbol[][]): Fragment[] {
