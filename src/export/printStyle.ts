@@ -13,6 +13,7 @@ h2 { margin: 0 0 2pt; font-size: 10.5pt; }
 p { margin: 0; }
 .artist { margin-top: 2pt; color: #5f6668; }
 .facts { margin-top: 7pt; font-size: 10.5pt; font-weight: 600; white-space: pre-wrap; }
+.columns { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20pt; }
 .stanza { margin-bottom: 14pt; }
 .unbroken, .line, pre { break-inside: avoid; }
 .line { margin-bottom: 2pt; padding-left: 1.5em; }
@@ -20,7 +21,7 @@ p { margin: 0; }
 .line, .word { display: flex; flex-wrap: wrap; align-items: flex-end; }
 .word, .segment { max-width: 100%; }
 .token, .lyric { display: block; min-height: 1.3em; white-space: pre-wrap; }
-.token { padding: 2pt 0.45em 0 0; font-size: 11pt; line-height: 1.15; min-height: 1.15em; color: #5f6668; }
+.token { padding: 2pt 0.55em 0 0; font-size: 11pt; line-height: 1.15; min-height: 1.15em; color: #5f6668; }
 .chord { color: #0a6c64; font-weight: 700; }
 .connected { display: flex; }
 .connected::after { content: ''; flex: 1; height: 0.72em; border-bottom: 0.5pt solid #9aa0a2; }

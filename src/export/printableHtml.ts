@@ -2,6 +2,7 @@ import { createTokenDisplay, type DisplayToken } from '../song/chordDisplay';
 import { isStanzaBreak, type Line } from '../song/line';
 import type { ExportedSong } from './exportedSong';
 import { escapeHtml, formatChordLyricHtml, formatChordRowHtml } from './printableLine';
+import { splitIntoColumns } from './printColumns';
 import { PRINT_STYLE } from './printStyle';
 import { formatCopyright, listSongFacts } from './songFacts';
 
@@ -55,18 +56,24 @@ function formatStanza(stanza: Line[], displayToken: DisplayToken): string {
   return `<div class="stanza">${unbrokenHtml}${blocks.slice(unbrokenCount).join('\n')}</div>`;
 }
 
+function formatBody(lines: Line[], displayToken: DisplayToken): string {
+  const columns = splitIntoColumns(splitIntoStanzas(lines));
+  const columnsHtml = columns.map(
+    (stanzas) => `<div>${stanzas.map((stanza) => formatStanza(stanza, displayToken)).join('\n')}</div>`,
+  );
+  return `<div${columns.length > 1 ? ' class="columns"' : ''}>${columnsHtml.join('\n')}</div>`;
+}
+
 function formatSong(song: ExportedSong): string {
   const { title, artist, lines, copyright } = song.content;
-  const displayToken = createTokenDisplay(song.options);
+  
   return `<article>
 <header>
 <h1>${escapeHtml(title)}</h1>
 ${artist && `<p class="artist">${escapeHtml(artist)}</p>`}
 <p class="facts">${escapeHtml(listSongFacts(song).join('  ·  '))}</p>
 </header>
-${splitIntoStanzas(lines)
-  .map((stanza) => formatStanza(stanza, displayToken))
-  .join('\n')}
+${formatBody(lines, createTokenDisplay(song.options))}
 ${copyright && `<footer>${escapeHtml(formatCopyright(copyright))}</footer>`}
 </article>`;
 }

@@ -12,7 +12,7 @@ export function listSongFacts({ content, options }: ExportedSong): string[] {
   return facts;
 }
 
-/** Adds the copyright sign where the notice has no marker, so that a reader and import recognize it. */
+/** Labels a notice that does not start like one, so that a reader and import recognize it. */
 export function formatCopyright(copyright: string): string {
-  return copyright === '' || /©|\(c\)|copyright|public domain|ccli/i.test(copyright) ? copyright : `© ${copyright}`;
+  return copyright === '' || /^(?:©|copyright\b)/i.test(copyright) ? copyright : `Copyright: ${copyright}`;
 }
