@@ -58,7 +58,8 @@ export function splitDirectives(sourceLine: string): (Directive | string)[] {
   for (const match of sourceLine.matchAll(DIRECTIVE_PATTERN)) {
     const [, writtenName = '', separator, value = ''] = match;
     const name = SHORT_NAMES.get(writtenName.toLowerCase()) ?? writtenName.toLowerCase();
-    if (separator === ' ' && value.trim() !== '' && !COLONLESS_NAME_PATTERN.test(name)) continue;
+    const isPhrase = separator === ' ' && value.trim() !== '' && !value.includes(':');
+    if (isPhrase && !COLONLESS_NAME_PATTERN.test(name)) continue;
     parts.push(sourceLine.slice(index, match.index), { name, value: value.trim() });
     index = match.index + match[0].length;
   }
