@@ -9,8 +9,6 @@ export function getCharacterWidth(character: string): number {
   return WIDE_PATTERN.test(character) ? 2 : 1;
 }
 
-
-
 export function getTextWidth(text: string): number {
   if (NARROW_TEXT_PATTERN.test(text)) return text.length;
   let width = 0;

@@ -66,7 +66,7 @@ function formatBody(lines: Line[], displayToken: DisplayToken): string {
 
 function formatSong(song: ExportedSong): string {
   const { title, artist, lines, copyright } = song.content;
-  
+
   return `<article>
 <header>
 <h1>${escapeHtml(title)}</h1>

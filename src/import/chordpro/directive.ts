@@ -39,7 +39,10 @@ const SHORT_NAMES = new Map(
   }),
 );
 const VALUE = String.raw`[^{}\\]*(?:(?:\\.|\{[^{}]*\})[^{}\\]*)*`;
-const DIRECTIVE_PATTERN = new RegExp(String.raw`(?<!\\)\{ *([a-z_]\w*)(?:-!?\w+)?(?:( *:| )(${VALUE}))?\}`, 'gi');
+const DIRECTIVE_PATTERN = new RegExp(
+  String.raw`(?<!\\)\{ *([a-z_]\w*|\+[\w.]+)(?:-!?\w+)?(?:( *:| )(${VALUE}))?\}`,
+  'gi',
+);
 /** The directives that take a value without a colon. Other words in braces, such as `{oh yes}`, are text. */
 const COLONLESS_NAME_PATTERN =
   /^(?:(?:sub|sort)?title|artist|composer|lyricist|album|year|copyright|key|capo|tempo|time|duration|meta|comment|chorus|define|chord|image|transpose|col(?:umn)?s?|diagrams|titles|pagetype|\w+(?:font|size|colou?r)|(?:start|end)_of_\w+|x_\w+)$/;

@@ -13,6 +13,7 @@ import { parseMetadataRow } from '../lines/metadata';
 import { expandChorusRecalls, MAX_RECALLED_LINE_COUNT, removeRepeatedLabels, type RecallBudget } from './choruses';
 import { readExportedLines } from './exportedLines';
 import { readSourceSongs, type SourceLine, type SourceSong } from './sourceSong';
+import { releaseChordBlocks } from './tabBlocks';
 import { readTypedLines, type TypedLine } from './typedLines';
 
 /** The key of an exported song is the one that its user confirmed, so the chords cannot contradict it. */
@@ -51,8 +52,9 @@ function applyTransposition(content: SongContent, typedLines: TypedLine[]): Song
 
 function importTypedSong(sourceSong: SourceSong, sourceFileName: string, budget: RecallBudget): ImportedSong {
   const source = placeSubtitles(sourceSong);
-  const dialect = detectDialect(source.lines.filter(({ role }) => role !== 'tab').map(({ text }) => text));
-  const { fields, typedLines } = readTypedLines(source.lines, source.fields, createChordReader(dialect));
+  const dialect = detectDialect(source.lines.map(({ text }) => text));
+  const reader = createChordReader(dialect);
+  const { fields, typedLines } = readTypedLines(releaseChordBlocks(source.lines, reader), source.fields, reader);
   const expandedLines = expandChorusRecalls(removeRepeatedLabels(typedLines), budget);
   const lines = removeRedundantBreaks(expandedLines.map(({ line }) => line));
   const song = createImportedSong({ fields, lines, notation: dialect.notation, sourceFileName });

@@ -8,6 +8,9 @@ const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\u200e\u200f\u2060\u
 /** The tags that Ultimate Guitar's editor puts around chords and rows. They take no column. */
 const SITE_TAG_PATTERN = /\[\/?ch\]|\[\/tab\]|\[tab\](?=.)/g;
 
+/** OnSong sets a line's color with `&red:` and its highlight with `>yellow:`. */
+const COLOR_PREFIX_PATTERN = /^[&>](?:#[\da-f]{6}|red|orange|yellow|green|blue|purple|pink|gray|black|white):/gim;
+
 function expandTabs(line: string): string {
   let column = 0;
   return line.replace(/([^\t]*)(\t|$)/g, (_, text: string, tab: string) => {
@@ -24,6 +27,7 @@ export function normalizeText(text: string): string {
     .replace(LINE_END_PATTERN, '\n')
     .replace(INVISIBLE_PATTERN, '')
     .replace(SITE_TAG_PATTERN, '')
+    .replace(COLOR_PREFIX_PATTERN, '')
     .replace(SPACE_PATTERN, ' ')
     .replace(/\u3000/g, '  ');
   return normalizedText.includes('\t') ? normalizedText.split('\n').map(expandTabs).join('\n') : normalizedText;

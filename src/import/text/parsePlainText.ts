@@ -8,8 +8,7 @@ const SONG_SEPARATOR_PATTERN = new RegExp(String.raw`\n\n${SONG_SEPARATOR}\n\n(?
 /** The header tags of OnSong for which a song has no field. */
 const UNUSED_TAG_PATTERN =
   /^(?:album|book|ccli|duration|flow|keywords|midi(?:-index)?|number|original key|pitch|presets?|restrictions|scripture|topics?|transposed ?key|year) *:/i;
-/** OnSong sets a line's color with `&red:` and its highlight with `>yellow:`. */
-const COLOR_PREFIX_PATTERN = /^[&>](?:#[\da-f]{6}|[a-z]{3,6}):/i;
+
 /** OnSong forces a chord row with a leading period or backtick, which takes a column. */
 const CHORD_ROW_PREFIX_PATTERN = /^[.`](?= *[A-H])/;
 const CODE_FENCE_PATTERN = /^```\w*\s*$/;
@@ -22,7 +21,7 @@ function listRowTexts(songText: string): string[] {
     .filter(
       (text, index) => !CODE_FENCE_PATTERN.test(text) && !(index < headerEndIndex && UNUSED_TAG_PATTERN.test(text)),
     )
-    .map((text) => text.replace(COLOR_PREFIX_PATTERN, '').replace(CHORD_ROW_PREFIX_PATTERN, ' ').trimEnd());
+    .map((text) => text.replace(CHORD_ROW_PREFIX_PATTERN, ' ').trimEnd());
 }
 
 /** Parses a plain-text or OnSong chart, with chords over the lyrics or in brackets. A song may have no lines. */
