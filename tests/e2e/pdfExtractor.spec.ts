@@ -45,6 +45,40 @@ for (const platform of ['ios', 'android']) {
   });
 }
 
+const APIS_NEWER_THAN_IOS_16_4 = [
+  'AbortSignal.any',
+  'ArrayBuffer.prototype.transfer',
+  'ArrayBuffer.prototype.transferToFixedLength',
+  'Float16Array',
+  'ImageDecoder',
+  'Iterator.prototype.some',
+  'Iterator.prototype.filter',
+  'Iterator.prototype.map',
+  'Iterator.prototype.toArray',
+  'Iterator',
+  'Map.groupBy',
+  'Map.prototype.getOrInsert',
+  'Map.prototype.getOrInsertComputed',
+  'Math.sumPrecise',
+  'Object.groupBy',
+  'Promise.try',
+  'Promise.withResolvers',
+  'ReadableStream.prototype[Symbol.asyncIterator]',
+  'Response.prototype.bytes',
+  'Set.prototype.difference',
+  'Set.prototype.intersection',
+  'Set.prototype.union',
+  'URL.parse',
+  'Uint8Array.fromBase64',
+  'Uint8Array.prototype.toBase64',
+  'Uint8Array.prototype.toHex',
+];
+
+test('the page works without the APIs that the oldest supported iOS lacks', async ({ page }) => {
+  await page.addInitScript(APIS_NEWER_THAN_IOS_16_4.map((api) => `delete globalThis.${api};`).join(''));
+  expect(await extractInPage(page, SAMPLE_BYTES)).toEqual(await extractGlyphsInNode(SAMPLE_BYTES));
+});
+
 test('a file of several chunks arrives whole', async ({ page }) => {
   const document = await PDFDocument.load(await createTextPdf('Morning'));
   await document.attach(randomBytes(3 * CHUNK_BYTE_COUNT), 'padding.bin');
