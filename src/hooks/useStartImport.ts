@@ -5,7 +5,15 @@ import type { FileInfo } from '../services/files';
 import { useServices } from '../services/ServicesContext';
 import { useHandedOverValue, type Handover } from './handover';
 
-const pickedFiles: Handover<FileInfo[]> = new Map();
+/** `pdf` refuses anything else. `any` tells a PDF from text by the file's content. */
+export type AcceptedType = 'pdf' | 'any';
+
+export interface PickedFiles {
+  files: FileInfo[];
+  acceptedType: AcceptedType;
+}
+
+const pickedFiles: Handover<PickedFiles> = new Map();
 
 /** The ways to start an import. A cancelled picker leaves the user on the current screen. */
 export function useStartImport() {
@@ -14,14 +22,14 @@ export function useStartImport() {
   // The system picker rejects a second request while it is open, which a double tap would make.
   const isPickingRef = useRef(false);
 
-  async function pickFiles(type: 'pdf' | 'any') {
+  async function pickFiles(acceptedType: AcceptedType) {
     if (isPickingRef.current) return;
     isPickingRef.current = true;
     try {
-      const files = await filePicker.pickFiles({ type, multiple: true });
+      const files = await filePicker.pickFiles({ type: acceptedType, multiple: true });
       if (files.length === 0) return;
       const pickId = generateId();
-      pickedFiles.set(pickId, files);
+      pickedFiles.set(pickId, { files, acceptedType });
       router.push({ pathname: '/import', params: { pickId } });
     } catch (error) {
       console.warn('filePicker.pickFiles failed', error);
@@ -39,6 +47,6 @@ export function useStartImport() {
   };
 }
 
-export function usePickedFiles(pickId: string): FileInfo[] | null {
+export function usePickedFiles(pickId: string): PickedFiles | null {
   return useHandedOverValue(pickedFiles, pickId);
 }
