@@ -7,7 +7,7 @@ export interface Chord {
   bass: Note | null;
   /** Punctuation before the root, such as the parenthesis of an optional chord. */
   opening: string;
-  /** Punctuation after the chord: a parenthesis, a footnote star or a strum mark. */
+  /** Punctuation after the chord: a parenthesis, a footnote star, a strum mark or a cue such as `(hold)`. */
   closing: string;
 }
 
@@ -25,7 +25,22 @@ const MODIFIER_GROUP = String.raw`\(${MODIFIER}(?:[,/]?${MODIFIER})*\)`;
 const SLASH_MODIFIER = `/(?:${SIGNED_DEGREE}|maj7|add9)`;
 // A suffix never starts with an accidental: it would merge with a natural root after transposition.
 const SUFFIX = `(?![#b♯♭])${QUALITY}?(?:${MODIFIER}|${MODIFIER_GROUP}|${SLASH_MODIFIER})*`;
-const CHORD_PATTERN = new RegExp(String.raw`^(\(?)(${NOTE})(${SUFFIX})(?:/(${NOTE}))?([)*!↓↑]*)$`);
+const CUE_WORDS = [
+  'Hold',
+  'Stop',
+  'Resume',
+  'Pause',
+  'Break',
+  'Mute',
+  'Riff',
+  'Ring',
+  'Slide',
+  'Strum',
+  'Once',
+  'Single',
+];
+const CUE = String.raw`(?:\((?:${CUE_WORDS.flatMap((word) => [word, word.toLowerCase(), word.toUpperCase()]).join('|')})\))`;
+const CHORD_PATTERN = new RegExp(String.raw`^(\(?)(${NOTE})(${SUFFIX})(?:/(${NOTE}))?(${CUE}?[)*!↓↑]*)$`);
 
 /** Parses a chord symbol in English notation. Returns null for any other token. */
 export function parseChord(token: string): Chord | null {

@@ -105,6 +105,8 @@ function looksLikeColumn({ left, right }: Band, rightLyrics: Segment[], gutterWi
 function scoreBand(band: Band, gutterX: number, em: number): number {
   const { left, right } = band;
   if (right.length < 2 || countWhere(left, ({ role }) => role === 'lyric') < MIN_LYRIC_COUNT) return 0;
+  const startsInUpperHalf = (right[0]?.y ?? 0) <= ((left[0]?.y ?? 0) + (left.at(-1)?.y ?? 0)) / 2;
+  if (!startsInUpperHalf) return 0;
   const rowStarts = right.filter((segment) => segment.role !== 'chords' && segment.left < gutterX + MAX_INDENT_EM * em);
   const rightLyrics = rowStarts.filter(({ role }) => role === 'lyric');
   const leftEnd = left.reduce((x, segment) => (segment.right <= gutterX ? Math.max(x, segment.right) : x), 0);

@@ -3,7 +3,9 @@ import { countWhere, findMaximum, getQuantile } from '../lines/statistics';
 import { PICTOGRAM_TEXT } from './normalizeGlyphs';
 import { groupByBaseline, MAX_SCRIPT_OFFSET_EM, MIN_SPACE_WIDTH_EM, type Word } from './words';
 
-const MAX_SCRIPT_OVERLAP_EM = 0.3;
+const MAX_SCRIPT_OVERLAP_EM = 0.25;
+const MAX_SCRIPT_GAP_EM = 0.4;
+const MAX_DETACHED_OFFSET_EM = 0.3;
 const MIN_LETTER_SPACED_LENGTH = 4;
 const MAX_LETTER_SPACING_EM = 0.5;
 /** Bounds the spaces that stand for one gap, whatever the page's size. */
@@ -25,14 +27,23 @@ function mergeWords(a: Baseline, b: Baseline): Word[] {
   return [...a.words, ...b.words].sort((first, second) => first.left - second.left);
 }
 
-/** Two baselines are one row when they are close and their words interlock, as a chord and its superscript do. */
+/**
+ * Two baselines are one row when they are close and their words interlock. A superscript is farther from its row than
+ * some chord rows are from the lyric above them, but it touches the word that it belongs to.
+ */
 function isSameRow(upper: Baseline, lower: Baseline): boolean {
   const fontSize = Math.max(upper.fontSize, lower.fontSize);
-  if (lower.y - upper.y > fontSize * MAX_SCRIPT_OFFSET_EM) return false;
+  const offsetEm = (lower.y - upper.y) / fontSize;
+  if (offsetEm > MAX_SCRIPT_OFFSET_EM) return false;
   const words = mergeWords(upper, lower);
-  const isOverlapping = (word: Word, next?: Word) =>
-    next !== undefined && word.y !== next.y && word.right - next.left > word.fontSize * MAX_SCRIPT_OVERLAP_EM;
-  return !words.some((word, index) => isOverlapping(word, words[index + 1]));
+  const mixedGapsEm = words.flatMap((word, index) => {
+    const next = words[index + 1];
+    return next && Math.abs(next.y - word.y) > (lower.y - upper.y) / 2 ? (next.left - word.right) / fontSize : [];
+  });
+  const isTouching = mixedGapsEm.some((gapEm) => gapEm < MAX_SCRIPT_GAP_EM) && upper.fontSize !== lower.fontSize;
+  return (
+    mixedGapsEm.every((gapEm) => gapEm > -MAX_SCRIPT_OVERLAP_EM) && (offsetEm < MAX_DETACHED_OFFSET_EM || isTouching)
+  );
 }
 
 function mergeScriptBaselines(baselines: Baseline[]): Baseline[] {
