@@ -25,21 +25,11 @@ const MODIFIER_GROUP = String.raw`\(${MODIFIER}(?:[,/]?${MODIFIER})*\)`;
 const SLASH_MODIFIER = `/(?:${SIGNED_DEGREE}|maj7|add9)`;
 // A suffix never starts with an accidental: it would merge with a natural root after transposition.
 const SUFFIX = `(?![#b♯♭])${QUALITY}?(?:${MODIFIER}|${MODIFIER_GROUP}|${SLASH_MODIFIER})*`;
-const CUE_WORDS = [
-  'Hold',
-  'Stop',
-  'Resume',
-  'Pause',
-  'Break',
-  'Mute',
-  'Riff',
-  'Ring',
-  'Slide',
-  'Strum',
-  'Once',
-  'Single',
-];
-const CUE = String.raw`(?:\((?:${CUE_WORDS.flatMap((word) => [word, word.toLowerCase(), word.toUpperCase()]).join('|')})\))`;
+const CUE_WORD = 'Hold Stop Resume Pause Break Mute Riff Ring Slide Strum Once Single'
+  .split(' ')
+  .flatMap((word) => [word, word.toLowerCase(), word.toUpperCase()])
+  .join('|');
+const CUE = String.raw`(?:\((?:${CUE_WORD})\)|-(?:${CUE_WORD}))`;
 const CHORD_PATTERN = new RegExp(String.raw`^(\(?)(${NOTE})(${SUFFIX})(?:/(${NOTE}))?(${CUE}?[)*!↓↑]*)$`);
 
 /** Parses a chord symbol in English notation. Returns null for any other token. */

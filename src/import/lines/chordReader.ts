@@ -31,15 +31,25 @@ const MAX_GLUED_WORD_LENGTH = 80;
 const SEPARATOR_PATTERN =
   /^(?:[|‖:/\\.·•*%,;~_>↓↑→–—-]+|\(?[x×]\d+\)?$|\(\d+[x×]\)$|N\.C\.|\([^()]*[a-z]{3}[^()]*\)$|\([A-Z]{3,}\)$|[()[\]])/;
 const SEPARABLE_PATTERN = /[^\p{L}]/u;
-const NOTE_START_PATTERN = /^\(?(?:[a-h]|r[eé]|mi|sol|l[aá]|si)/i;
+/** Typed on a Cyrillic keyboard, these look like note names. */
+const CYRILLIC_HOMOGLYPHS = 'АВСЕН';
+const LATIN_HOMOGLYPHS = 'ABCEH';
+const CYRILLIC_HOMOGLYPH_PATTERN = new RegExp(`[${CYRILLIC_HOMOGLYPHS}]`, 'g');
+export const NOTE_START_PATTERN = /^\(?(?:[a-h]|r[eé]|mi|sol|l[aá]|si)/i;
 
-function readChord(text: string, { notation, allowsLowercase }: ChordDialect): string | null {
+/** A chart in English letters may still have a lowercase note, or an H for B. */
+function normalizeEnglishNotes(text: string): string {
+  return text.replace(/^\(?[a-gH]|\/[a-gH](?!dd)/g, (note) => note.toUpperCase().replace('H', 'B'));
+}
+
+function readChord(word: string, { notation, allowsLowercase }: ChordDialect): string | null {
+  const text = word.replace(CYRILLIC_HOMOGLYPH_PATTERN, (letter) =>
+    LATIN_HOMOGLYPHS.charAt(CYRILLIC_HOMOGLYPHS.indexOf(letter)),
+  );
   if (!NOTE_START_PATTERN.test(text)) return null;
   const isLowercase = /^\(?[a-z]/.test(text);
   if (isLowercase && !allowsLowercase && notation !== 'german') return null;
-  const casedText =
-    notation === 'english' ? text.replace(/^\(?[a-g]|\/[a-g](?!dd)/g, (note) => note.toUpperCase()) : text;
-  const chord = parseNotatedChord(casedText, notation);
+  const chord = parseNotatedChord(notation === 'english' ? normalizeEnglishNotes(text) : text, notation);
   return chord && formatChord(chord);
 }
 

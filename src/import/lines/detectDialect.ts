@@ -1,12 +1,10 @@
 import { parseChord } from '../../music/chord';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
-import type { ChordDialect } from './chordReader';
+import { NOTE_START_PATTERN, type ChordDialect } from './chordReader';
 import { countWhere } from './statistics';
 
-const ENGLISH: ChordDialect = { notation: 'english', allowsLowercase: false };
 const WORD_SEPARATOR_PATTERN = /[\s|[\]]+/;
 const BRACKETED_PATTERN = /\[([^[\]]{1,40})\]|(?<=\p{L}\s?)\((\S{1,12}?)\)(?=\s?\p{L})/gu;
-const NOTE_START_PATTERN = /^\(?(?:[a-h]|r[eé]|mi|sol|l[aá]|si)/i;
 const LATIN_NAME_PATTERN = /^\(?(d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si)/i;
 const GERMAN_NAME_PATTERN = /^\(?(?:[Hh]|[CDFGAcdfga]is|[DGdg]es|[EA]s(?!us))|\/[Hh]$/;
 const BARE_LOWERCASE_PATTERN = /^[a-g]#?7?$/;
@@ -14,7 +12,7 @@ const BARE_LOWERCASE_PATTERN = /^[a-g]#?7?$/;
 const GERMAN_NAMING_LANGUAGE_PATTERN = /\b(?:und|ich|nicht|ist|och|jeg)\b|[ßřěůłżőű]/i;
 /** Fewer distinct lowercase names than this are sung syllables, such as `la la la`. */
 const MIN_LOWERCASE_NAME_COUNT = 3;
-const MIN_CANDIDATE_SHARE = 0.7;
+const MIN_CANDIDATE_SHARE = 0.75;
 
 /** Whether `word` is a chord in some notation. */
 export function isChordInAnyNotation(word: string): boolean {
@@ -47,41 +45,40 @@ function hasGermanB(chords: string[], texts: string[]): boolean {
   return hasChord(/^B$/) && isFlatKey && texts.some((text) => GERMAN_NAMING_LANGUAGE_PATTERN.test(text));
 }
 
+function isLowercase(chord: string): boolean {
+  return /^\(?[a-z]/.test(chord);
+}
+
+function detectLatinDialect(candidates: string[], englishCount: number): ChordDialect | null {
+  const latinChords = candidates.filter((chord) => !parseChord(chord) && parseNotatedChord(chord, 'latin'));
+  const allowsLowercase = countDistinctLatinNames(latinChords.filter(isLowercase)) >= MIN_LOWERCASE_NAME_COUNT;
+  const chords = allowsLowercase ? latinChords : latinChords.filter((chord) => !isLowercase(chord));
+  // One bare name alone may be sung: `La La La`.
+  const isCertain = countDistinctLatinNames(chords) > 1 || chords.some((chord) => /[\d#-]/.test(chord));
+  return chords.length > englishCount && isCertain ? { notation: 'latin', allowsLowercase } : null;
+}
+
+function isGerman(candidatesByRow: string[][], englishChords: string[], texts: string[]): boolean {
+  // A lone `a` or `Es` is a word. Beside a certain chord it is a chord.
+  const chords = candidatesByRow.filter((row) => row.some((chord) => /^\(?[A-H](?![a-z])|^[A-H]m/.test(chord))).flat();
+  const countMatches = (pattern: RegExp) => countWhere(chords, (chord) => pattern.test(chord));
+  // Bm and B7 are common with B natural and rare with B flat, so they outweigh a stray H.
+  const hasGermanNames = countMatches(GERMAN_NAME_PATTERN) > countMatches(/^B(?:m(?!aj)|7)/);
+  const hasLowercaseMinors = countMatches(BARE_LOWERCASE_PATTERN) > Math.max(1, countMatches(/^[A-Ha-h][#b]?m(?!aj)/));
+  return hasGermanNames || hasLowercaseMinors || hasGermanB(englishChords, texts);
+}
+
 /** Recognizes how a song names its chords, from the text of all its rows. Chords may be inline, in brackets. */
 export function detectDialect(texts: string[]): ChordDialect {
   const candidatesByRow = texts.map(listCandidates);
   const candidates = candidatesByRow.flat();
-  const isLowercase = (chord: string) => /^\(?[a-z]/.test(chord);
-  const english = candidates.filter((chord) => parseChord(chord));
-  const latin = candidates.filter((chord) => !parseChord(chord) && parseNotatedChord(chord, 'latin'));
-
-  const allowsLowercase = countDistinctLatinNames(latin.filter(isLowercase)) >= MIN_LOWERCASE_NAME_COUNT;
-  const latinChords = allowsLowercase ? latin : latin.filter((chord) => !isLowercase(chord));
-  if (latinChords.length > english.length && countDistinctLatinNames(latinChords) > 1) {
-    return { notation: 'latin', allowsLowercase };
-  }
-
-  // A lone `a` or `Es` is a word. Beside another chord it is a chord.
-  const accompanied = candidatesByRow
-    .filter((row) => row.some((chord) => /^\(?[A-H](?![a-z])|^[A-H]m/.test(chord)))
-    .flat();
-  const lowercaseMinors = accompanied.filter((chord) => BARE_LOWERCASE_PATTERN.test(chord));
-  const usesLowercaseMinors =
-    lowercaseMinors.length >
-    Math.max(
-      1,
-      countWhere(english, (chord) => /^.[#b]?m(?!aj)/.test(chord)),
-    );
-  if (
-    accompanied.some((chord) => GERMAN_NAME_PATTERN.test(chord)) ||
-    usesLowercaseMinors ||
-    hasGermanB(english, texts)
-  ) {
-    return { notation: 'german', allowsLowercase: true };
-  }
-
+  const englishChords = candidates.filter((chord) => parseChord(chord));
+  const latinDialect = detectLatinDialect(candidates, englishChords.length);
+  if (latinDialect) return latinDialect;
+  if (isGerman(candidatesByRow, englishChords, texts)) return { notation: 'german', allowsLowercase: true };
   const lowercaseNames = new Set(candidates.filter((chord) => isLowercase(chord) && !LATIN_NAME_PATTERN.test(chord)));
-  return english.length === 0 && lowercaseNames.size >= MIN_LOWERCASE_NAME_COUNT
-    ? { ...ENGLISH, allowsLowercase: true }
-    : ENGLISH;
+  return {
+    notation: 'english',
+    allowsLowercase: englishChords.length === 0 && lowercaseNames.size >= MIN_LOWERCASE_NAME_COUNT,
+  };
 }

@@ -10,7 +10,7 @@ import { refineRoles } from './refineRoles';
 import type { Row } from './row';
 import { isInstrumentSetup } from './specialRows';
 import { insertStanzaBreaks, removeDoubleSpacing } from './stanzaBreaks';
-import { listStyledWords } from './styledWords';
+import { joinStyledWords } from './styledWords';
 
 /**
  * Turns the rows of one song, in reading order, into a song. Plain text passes `{ text }` for each line, with tabs
@@ -18,12 +18,7 @@ import { listStyledWords } from './styledWords';
  */
 export function importRows(rows: Row[], sourceFileName: string, knownFields: SongFields = {}): ImportedSong {
   const songRows = rows.filter(({ text }) => !isInstrumentSetup(text));
-  const styledTexts = songRows.map((row) =>
-    listStyledWords(row)
-      .map(({ text }) => text)
-      .join(' '),
-  );
-  const dialect = detectDialect([...songRows.map(({ text }) => text), ...styledTexts]);
+  const dialect = detectDialect([...songRows.map(({ text }) => text), ...joinStyledWords(songRows)]);
   const reader = createChordReader(dialect);
   const classifiedRows = insertStanzaBreaks(removeDoubleSpacing(classifyRows(songRows, reader)));
   const { fields, bodyRows } = extractHeader(classifiedRows, knownFields);

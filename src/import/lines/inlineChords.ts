@@ -2,7 +2,7 @@ import type { ChordReader, Token } from './chordReader';
 import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
 import type { Row } from './row';
 import { groupBy } from './statistics';
-import { listStyledWords } from './styledWords';
+import { listStyledWords, MIN_STYLED_CHORD_COUNT } from './styledWords';
 
 /** A range of a row's text that holds chords instead of lyrics. */
 export interface InlineRange {
@@ -16,7 +16,7 @@ const PARENTHESIS_PATTERN = /\(((?:[^()]|\([^()]{1,8}\)){1,40})\)/g;
 /** A token that starts like a chord and is no plain word. It is kept as a chord, so that Review points at it. */
 const MISSPELLED_CHORD_PATTERN = /^[A-H](?![a-z]{2,}$)\S{0,12}$/;
 const MIN_PARENTHESIZED_CHORD_COUNT = 2;
-const MIN_STYLED_CHORD_COUNT = 3;
+
 const MIN_STYLED_CHORD_SHARE = 0.8;
 
 function findBracketedRanges(text: string, pattern: RegExp, readContent: (content: string) => Token[]): InlineRange[] {
@@ -62,12 +62,12 @@ function findStyledRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReade
       rangesByRow[rowIndex]?.push({ start, end, tokens: tokens.map(({ text }) => text) });
     }
   }
-  return rangesByRow.map((ranges) => ranges.sort((a, b) => a.start - b.start));
+  return rangesByRow;
 }
 
 /**
- * Finds the chords that stand within the lyrics, for each row. A song marks them in one way: with square brackets,
- * with parentheses or with their own style. The way that the lyric rows use most is taken.
+ * Finds the chords that stand within the lyrics, for each row. Square brackets or a style of their own
+ * mark them. Parentheses mark them only in a song that uses those more than square brackets.
  */
 export function findInlineRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReader): InlineRange[][] {
   const countInLyrics = (rangesByRow: InlineRange[][]) =>
@@ -78,9 +78,12 @@ export function findInlineRanges(rows: Row[], isLyricRow: boolean[], reader: Cho
   if (countInLyrics(parenthesized) >= Math.max(MIN_PARENTHESIZED_CHORD_COUNT, bracketedCount + 1)) {
     return parenthesized.map((ranges, index) => (ranges.length > 0 ? ranges : (bracketed[index] ?? [])));
   }
-  if (bracketedCount >= MIN_STYLED_CHORD_COUNT) return bracketed;
   const styled = findStyledRanges(rows, isLyricRow, reader);
-  return bracketedCount > countInLyrics(styled) ? bracketed : styled;
+  return bracketed.map((ranges, index) => {
+    const isOutsideBrackets = ({ start, end }: InlineRange) =>
+      ranges.every((range) => range.end <= start || range.start >= end);
+    return [...ranges, ...(styled[index] ?? []).filter(isOutsideBrackets)].sort((a, b) => a.start - b.start);
+  });
 }
 
 /**

@@ -7,8 +7,12 @@ import { collectStyles, type SongStyles } from './songStyles';
 const WORD_LIKE_ROW_PATTERN = /^\s*(?:(?:[ae][hms]?|des|do|re|mi|fa|sol|l[aà]|si|dom|sim|mim)[.,!-]*(?: |$))+\s*$/i;
 /** Section names that are also words. Under a chord row they are sung. */
 const SUNG_LABEL_PATTERN = /^\s*(?:\p{Ll}+\.?|Turn|End|Break|Solo|Final)\s*$/u;
-const INSTRUCTION_PATTERN =
-  /^\s*[([]?(?:(?:repeat|repetir|repete|ripeti|wiederholen|fade out|key change)\b.{0,30}$|(?:[x×] ?\d+|\d+ ?[x×])\W*$|https?:)/i;
+const REPEAT_OBJECT =
+  'verse|chorus|bridge|refrain|intro|riff|line|last|from|to|and|until|twice|once|all|above|[x×]? ?\\d';
+const INSTRUCTION_PATTERN = new RegExp(
+  String.raw`^\s*(?:\(repeat|\(?(?:repeat(?: (?:the )?(?:${REPEAT_OBJECT}).{0,30}|\W*)|key change|[x×] ?\d+|\d+ ?[x×])\W*$|https?:)`,
+  'i',
+);
 const SHORT_HEADING_PATTERN = /^\s*(\p{Lu}[\p{L}\d.]*(?: [\p{L}\d.]+){0,2}):\s*$/u;
 const SMALL_PRINT_MAX_SIZE_RATIO = 0.85;
 const MAX_STYLED_LABEL_LENGTH = 30;

@@ -1,4 +1,8 @@
 import { getMainBox, getStyleKey, hasSameStyle, type Row } from './row';
+import { groupBy } from './statistics';
+
+/** A style that fewer words have marks no chords. */
+export const MIN_STYLED_CHORD_COUNT = 3;
 
 export interface StyledWord {
   text: string;
@@ -24,4 +28,12 @@ export function listStyledWords(row: Row): StyledWord[] {
     start = end;
   }
   return words;
+}
+
+/** Returns one text for each style, with all its styled words. For the style of inline chords that is a chord row. */
+export function joinStyledWords(rows: Row[]): string[] {
+  const wordsByStyle = groupBy(rows.flatMap(listStyledWords), ({ styleKey }) => styleKey);
+  return [...wordsByStyle.values()]
+    .filter((words) => words.length >= MIN_STYLED_CHORD_COUNT)
+    .map((words) => words.map(({ text }) => text).join(' '));
 }

@@ -3,6 +3,7 @@ import { importRows } from '../lines/importRows';
 import { createChordWordTest } from './chordWords';
 import { splitIntoBlocks } from './columns';
 import { removeDiagrams } from './diagrams';
+import { importEngravedPages } from './engraved/importEngravedPages';
 import { removeFurniture } from './furniture';
 import type { GlyphPage } from './glyph';
 import { normalizeGlyphs } from './normalizeGlyphs';
@@ -12,8 +13,7 @@ import { removeSongMap } from './songMap';
 import { splitSongs } from './splitSongs';
 import { findWords, getBodyFontSize } from './words';
 
-/** Turns the glyphs of a PDF into its songs. */
-export function importPdfPages(glyphPages: GlyphPage[], sourceFileName: string): ImportResult {
+function importTextPages(glyphPages: GlyphPage[], sourceFileName: string): ImportResult {
   const allPages = glyphPages.map(({ pageNumber, height, glyphs }) => ({
     pageNumber,
     height,
@@ -35,4 +35,9 @@ export function importPdfPages(glyphPages: GlyphPage[], sourceFileName: string):
     .map((rows) => importRows(rows, sourceFileName))
     .filter(({ content }) => content.lines.length > 0);
   return songs.length > 0 ? { ok: true, songs, unreadablePageNumbers } : { ok: false, failure: 'noReadableText' };
+}
+
+/** Turns the glyphs of a PDF into its songs. Pages with staves take their own path. */
+export function importPdfPages(pages: GlyphPage[], sourceFileName: string): ImportResult {
+  return importEngravedPages(pages, sourceFileName, importTextPages);
 }

@@ -40,7 +40,7 @@ function isSameRow(upper: Baseline, lower: Baseline): boolean {
     const next = words[index + 1];
     return next && Math.abs(next.y - word.y) > (lower.y - upper.y) / 2 ? (next.left - word.right) / fontSize : [];
   });
-  const isTouching = mixedGapsEm.some((gapEm) => gapEm < MAX_SCRIPT_GAP_EM) && upper.fontSize !== lower.fontSize;
+  const isTouching = mixedGapsEm.some((gapEm) => gapEm < MAX_SCRIPT_GAP_EM);
   return (
     mixedGapsEm.every((gapEm) => gapEm > -MAX_SCRIPT_OVERLAP_EM) && (offsetEm < MAX_DETACHED_OFFSET_EM || isTouching)
   );
