@@ -9,7 +9,6 @@ export const QUERY_KEYS = {
   setlist: ['setlist'],
   setlistList: ['setlistList'],
   setlistNames: ['setlistNames'],
-  backupState: ['backupState'],
 } as const;
 
 /** All data is local and changes only through these hooks, so nothing waits for a network, retries or goes stale. */
@@ -26,4 +25,10 @@ export function createQueryClient(): QueryClient {
 /** Marks the queries under `queryKeys` stale, and resolves when those on screen have been read again. */
 export async function invalidateQueries(queryClient: QueryClient, queryKeys: QueryKey[]): Promise<void> {
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** After the whole library changed: reads the queries on screen again, and drops the others so that none shows old data. */
+export function reloadAllQueries(queryClient: QueryClient): Promise<void> {
+  queryClient.removeQueries({ type: 'inactive' });
+  return queryClient.invalidateQueries();
 }

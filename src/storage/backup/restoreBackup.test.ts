@@ -5,6 +5,7 @@ import { DEFAULT_SETTINGS } from '../../song/settings';
 import { getSetlist, listSetlists } from '../setlists';
 import { getSettings, updateSettings } from '../settings';
 import { getBackupState } from './backupState';
+import { CancelledError } from './progress';
 import { previewRestore, restoreBackup, undoRestore } from './restoreBackup';
 
 /** Each song is titled `${id} from ${source}`. */
@@ -85,6 +86,13 @@ describe('Replace', () => {
     await updateSettings(store, { accidentals: 'flat' });
     await restoreBackup(store, { ...BACKUP, settings: null }, 'replace');
     expect((await getSettings(store)).accidentals).toBe('flat');
+  });
+
+  test('that is cancelled changes nothing', async () => {
+    const expectedLibrary = await readLibrary(store);
+    const restoring = restoreBackup(store, BACKUP, 'replace', { signal: AbortSignal.abort() });
+    await expect(restoring).rejects.toBeInstanceOf(CancelledError);
+    expect(await readLibrary(store)).toEqual(expectedLibrary);
   });
 
   test('reports progress that ends at 1', async () => {
