@@ -1,10 +1,12 @@
 import type { Chord } from './chord';
 import { analyzeSuffix, type ChordQuality } from './chordStructure';
-import { getSemitonesAboveTonic, spellKey, type Key, type Mode } from './key';
-import { getPitchClass, SEMITONES_PER_OCTAVE } from './note';
+import { spellKey, type Key, type Mode } from './key';
+import { getPitchClass, SEMITONES_PER_OCTAVE, toPitchClass } from './note';
+
+type QualitiesByRoot = Record<Mode, Partial<Record<number, ChordQuality[]>>>;
 
 /** The qualities that fit each root, by semitones above the tonic. The major V fits a minor key. */
-const DIATONIC_QUALITIES: Record<Mode, Partial<Record<number, ChordQuality[]>>> = {
+const DIATONIC_QUALITIES: QualitiesByRoot = {
   major: { 0: ['major'], 2: ['minor'], 4: ['minor'], 5: ['major'], 7: ['major'], 9: ['minor'], 11: ['diminished'] },
   minor: {
     0: ['minor'],
@@ -16,37 +18,92 @@ const DIATONIC_QUALITIES: Record<Mode, Partial<Record<number, ChordQuality[]>>> 
     10: ['major'],
   },
 };
+/** Common chords from outside the scale: II, III, VI, bVII and iv in major; ii and IV in minor. */
+const BORROWED_QUALITIES: QualitiesByRoot = {
+  major: { 2: ['major'], 4: ['major'], 5: ['minor'], 9: ['major'], 10: ['major'] },
+  minor: { 2: ['minor'], 5: ['major'] },
+};
 const THIRDLESS_QUALITIES: ChordQuality[] = ['sus2', 'sus4', 'power'];
-const BOUNDARY_CHORD_BONUS = 2;
 
-function fitsKey(chord: Chord, key: Key): boolean {
-  const fittingQualities = DIATONIC_QUALITIES[key.mode][getSemitonesAboveTonic(key, chord.root)];
-  const { quality } = analyzeSuffix(chord.suffix);
-  return fittingQualities !== undefined && [...fittingQualities, ...THIRDLESS_QUALITIES].includes(quality);
+// A key scores 1 if every chord is diatonic. The other weights are relative to that.
+const BORROWED_WEIGHT = 0.5;
+const TONIC_WEIGHT = 0.5;
+const FIRST_CHORD_BONUS = 0.15;
+const LAST_CHORD_BONUS = 0.1;
+/** Relative keys share their chords, and most songs are in the major one. */
+const MAJOR_MODE_BONUS = 0.1;
+
+/** One of a song's distinct chords. */
+interface ChordUsage {
+  pitchClass: number;
+  quality: ChordQuality;
+  /** Its share of all the chords. */
+  share: number;
+  boundaryBonus: number;
 }
 
-function scoreKey(chords: Chord[], key: Key): number {
-  const isTonicChord = (chord?: Chord) => chord && getSemitonesAboveTonic(key, chord.root) === 0 && fitsKey(chord, key);
-  const fittingCount = chords.filter((chord) => fitsKey(chord, key)).length;
-  return fittingCount + BOUNDARY_CHORD_BONUS * [chords[0], chords.at(-1)].filter(isTonicChord).length;
+function countUsages(chords: Chord[]): ChordUsage[] {
+  const usages = new Map<string, ChordUsage>();
+  chords.forEach(({ root, suffix }, index) => {
+    const pitchClass = getPitchClass(root);
+    const name = `${pitchClass} ${suffix}`;
+    const usage = usages.get(name) ?? {
+      pitchClass,
+      quality: analyzeSuffix(suffix).quality,
+      share: 0,
+      boundaryBonus: 0,
+    };
+    usage.share += 1 / chords.length;
+    if (index === 0) usage.boundaryBonus += FIRST_CHORD_BONUS;
+    if (index === chords.length - 1) usage.boundaryBonus += LAST_CHORD_BONUS;
+    usages.set(name, usage);
+  });
+  return [...usages.values()];
+}
+
+function getRole({ pitchClass, quality }: ChordUsage, key: Key): 'tonic' | 'diatonic' | 'borrowed' | 'foreign' {
+  const semitones = toPitchClass(pitchClass - getPitchClass(key.tonic));
+  const diatonicQualities = DIATONIC_QUALITIES[key.mode][semitones];
+  if (diatonicQualities && (diatonicQualities.includes(quality) || THIRDLESS_QUALITIES.includes(quality))) {
+    return semitones === 0 ? 'tonic' : 'diatonic';
+  }
+  return BORROWED_QUALITIES[key.mode][semitones]?.includes(quality) ? 'borrowed' : 'foreign';
+}
+
+function scoreKey(usages: ChordUsage[], key: Key): number {
+  let score = key.mode === 'major' ? MAJOR_MODE_BONUS : 0;
+  for (const usage of usages) {
+    const role = getRole(usage, key);
+    if (role === 'tonic') score += usage.share * (1 + TONIC_WEIGHT) + usage.boundaryBonus;
+    else if (role === 'diatonic') score += usage.share;
+    else if (role === 'borrowed') score += usage.share * BORROWED_WEIGHT;
+  }
+  return score;
+}
+
+/** Returns the candidate that `chords` fit best. A tie goes to the earlier candidate. */
+export function chooseKey(chords: Chord[], firstCandidate: Key, otherCandidates: Key[]): Key {
+  const usages = countUsages(chords);
+  let bestKey = firstCandidate;
+  let bestScore = scoreKey(usages, bestKey);
+  for (const key of otherCandidates) {
+    const score = scoreKey(usages, key);
+    if (score > bestScore) [bestKey, bestScore] = [key, score];
+  }
+  return bestKey;
 }
 
 /** Returns the best fit among the 24 keys, spelled as `chords` spell its tonic. A tie goes to the major key. */
 export function detectKey(chords: Chord[]): Key {
-  let bestKey = spellKey(0, 'major');
-  let bestScore = 0;
-  for (const mode of ['major', 'minor'] as const) {
-    for (let pitchClass = 0; pitchClass < SEMITONES_PER_OCTAVE; pitchClass++) {
-      const key = spellKey(pitchClass, mode);
-      const score = scoreKey(chords, key);
-      if (score > bestScore) [bestKey, bestScore] = [key, score];
-    }
-  }
+  const allKeys = (['major', 'minor'] as const).flatMap((mode) =>
+    Array.from({ length: SEMITONES_PER_OCTAVE }, (_, pitchClass) => spellKey(pitchClass, mode)),
+  );
+  const bestKey = chooseKey(chords, spellKey(0, 'major'), allKeys);
   const tonicChord = chords.find((chord) => getPitchClass(chord.root) === getPitchClass(bestKey.tonic));
   return { tonic: tonicChord?.root ?? bestKey.tonic, mode: bestKey.mode };
 }
 
-/** The share of `chords` that belong to `key`, from 0 to 1. */
-export function getKeyFit(chords: Chord[], key: Key): number {
-  return chords.length === 0 ? 1 : chords.filter((chord) => fitsKey(chord, key)).length / chords.length;
+/** The share of `chords`, from 0 to 1, that are neither diatonic to `key` nor commonly borrowed in it. */
+export function getForeignChordShare(chords: Chord[], key: Key): number {
+  return countUsages(chords).reduce((share, usage) => share + (getRole(usage, key) === 'foreign' ? usage.share : 0), 0);
 }

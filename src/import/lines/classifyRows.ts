@@ -1,4 +1,5 @@
 import type { Line } from '../../song/line';
+import { readAnnotatedChords } from './annotatedChords';
 import type { ChordReader, Token } from './chordReader';
 import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
 import { findEdgeRanges, findInlineRanges } from './inlineChords';
@@ -36,6 +37,8 @@ function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
   if (isTablature(row.text)) return { kind: 'tab' };
   const label = parseSectionLabel(row.text);
   if (label !== null) return { kind: 'section', label };
+  const annotatedTokens = readAnnotatedChords(row, tokens, reader);
+  if (annotatedTokens) return { kind: 'chords', tokens: annotatedTokens };
   if (isChordRow(tokens) || hasNoChordMarker(tokens)) {
     // `Key: G` is a label and a chord by its tokens.
     return parseMetadataRow(row.text) ? { kind: 'text' } : { kind: 'chords', tokens: rereadWords(tokens, reader) };

@@ -10,7 +10,7 @@ import { refineRoles } from './refineRoles';
 import type { Row } from './row';
 import { isInstrumentSetup } from './specialRows';
 import { insertStanzaBreaks, removeDoubleSpacing } from './stanzaBreaks';
-import { joinStyledWords } from './styledWords';
+import { groupStyledWords } from './styledWords';
 
 /**
  * Turns the rows of one song, in reading order, into a song. Plain text passes `{ text }` for each line, with tabs
@@ -18,7 +18,9 @@ import { joinStyledWords } from './styledWords';
  */
 export function importRows(rows: Row[], sourceFileName: string, knownFields: SongFields = {}): ImportedSong {
   const songRows = rows.filter(({ text }) => !isInstrumentSetup(text));
-  const dialect = detectDialect([...songRows.map(({ text }) => text), ...joinStyledWords(songRows)]);
+  // The words of one style are read as a row, which for raised or colored inline chords is a chord row.
+  const styledTexts = groupStyledWords(songRows).map((words) => words.map(({ text }) => text).join(' '));
+  const dialect = detectDialect([...songRows.map(({ text }) => text), ...styledTexts]);
   const reader = createChordReader(dialect);
   const classifiedRows = insertStanzaBreaks(removeDoubleSpacing(classifyRows(songRows, reader)));
   const { fields, bodyRows } = extractHeader(classifiedRows, knownFields);

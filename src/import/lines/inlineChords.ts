@@ -1,8 +1,8 @@
 import type { ChordReader, Token } from './chordReader';
 import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
 import type { Row } from './row';
-import { groupBy } from './statistics';
-import { listStyledWords, MIN_STYLED_CHORD_COUNT } from './styledWords';
+
+import { groupStyledWords, MIN_STYLED_CHORD_COUNT } from './styledWords';
 
 /** A range of a row's text that holds chords instead of lyrics. */
 export interface InlineRange {
@@ -47,17 +47,14 @@ function findParenthesisRanges({ text }: Row, reader: ChordReader): InlineRange[
 
 /** A style marks chords if nearly all the words that have it within lyric rows are chords. */
 function findStyledRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReader): InlineRange[][] {
-  const words = rows
-    .flatMap((row, rowIndex) =>
-      isLyricRow[rowIndex]
-        ? listStyledWords(row).map((word) => ({ ...word, rowIndex, tokens: reader.readChordRowWord(word.text) }))
-        : [],
-    )
-    .filter(({ tokens }) => tokens.some(({ kind }) => kind !== 'marker'));
   const rangesByRow = rows.map((): InlineRange[] => []);
-  for (const styleWords of groupBy(words, ({ styleKey }) => styleKey).values()) {
-    const chordWords = styleWords.filter(({ tokens }) => isChordRow(tokens));
-    if (chordWords.length < Math.max(MIN_STYLED_CHORD_COUNT, styleWords.length * MIN_STYLED_CHORD_SHARE)) continue;
+  for (const styleWords of groupStyledWords(rows)) {
+    const words = styleWords
+      .filter(({ rowIndex }) => isLyricRow[rowIndex])
+      .map((word) => ({ ...word, tokens: reader.readChordRowWord(word.text) }))
+      .filter(({ tokens }) => tokens.some(({ kind }) => kind !== 'marker'));
+    const chordWords = words.filter(({ tokens }) => isChordRow(tokens));
+    if (chordWords.length < Math.max(MIN_STYLED_CHORD_COUNT, words.length * MIN_STYLED_CHORD_SHARE)) continue;
     for (const { rowIndex, start, end, tokens } of chordWords) {
       rangesByRow[rowIndex]?.push({ start, end, tokens: tokens.map(({ text }) => text) });
     }

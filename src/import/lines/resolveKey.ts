@@ -1,13 +1,13 @@
 import { parseChord, type Chord } from '../../music/chord';
-import { detectKey, getKeyFit } from '../../music/detectKey';
+import { chooseKey, detectKey, getForeignChordShare } from '../../music/detectKey';
 import { transposeKey, type Key } from '../../music/key';
 import type { Notation } from '../../music/notation';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
 import type { Line } from '../../song/line';
 import type { ImportedSong } from '../importResult';
 
-/** The chords contradict a key when this much less of them fit it than fit the detected key. */
-const MAX_FIT_DEFICIT = 0.3;
+/** The chords contradict a key when this much more of them are foreign to it than to the detected key. */
+const MAX_FOREIGN_CHORD_EXCESS = 0.2;
 
 /** Parses a key as charts print it: `F#m`, `Bb major`, `E flat`, `h-Moll`, `Re-`. */
 export function parsePrintedKey(text: string, notation: Notation): Key | null {
@@ -50,9 +50,9 @@ export function resolveKey(
   const chords = listChords(lines);
   const detectedKey = detectKey(chords);
   if (!printedKey) return { key: detectedKey, keySource: 'detected' };
-  const detectedFit = getKeyFit(chords, detectedKey);
-  const shapeKey = transposeKey(printedKey, -capo);
-  const key = getKeyFit(chords, shapeKey) > getKeyFit(chords, printedKey) ? shapeKey : printedKey;
-  const isContradicted = detectedFit - getKeyFit(chords, key) > MAX_FIT_DEFICIT;
-  return isContradicted ? { key: detectedKey, keySource: 'detected' } : { key, keySource: 'printed' };
+  const key = chooseKey(chords, printedKey, [transposeKey(printedKey, -capo)]);
+  const foreignExcess = getForeignChordShare(chords, key) - getForeignChordShare(chords, detectedKey);
+  return foreignExcess > MAX_FOREIGN_CHORD_EXCESS
+    ? { key: detectedKey, keySource: 'detected' }
+    : { key, keySource: 'printed' };
 }

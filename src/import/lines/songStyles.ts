@@ -33,12 +33,19 @@ export function collectStyles(rows: ClassifiedRow[]): SongStyles {
   const chordRows = groupByStyle(rows.filter(({ kind }) => kind === 'chords'));
   const isChordKey = (key: string) =>
     key !== mainKey && countRows(chordRows, key) > MIN_CHORD_ROW_RATIO * countRows(sungRows, key);
-  const isLyricKey = (key: string) =>
-    !isChordKey(key) && countRows(sungRows, key) >= countRows(textRows, key) * MIN_SUNG_ROW_SHARE;
+  const mainLyricStyle = textRows.get(mainKey)?.[0]?.style;
+  function isLyricKey(key: string): boolean {
+    const style = textRows.get(key)?.[0]?.style;
+    // Italic or bold of the same size and color is a chorus, however few of its rows have chords.
+    const isEmphasis = style?.color === mainLyricStyle?.color && style?.fontSize === mainLyricStyle?.fontSize;
+    return (
+      !isChordKey(key) && (isEmphasis || countRows(sungRows, key) >= countRows(textRows, key) * MIN_SUNG_ROW_SHARE)
+    );
+  }
   const lyricKeys = new Set([mainKey, ...[...sungRows.keys()].filter(isLyricKey)]);
   const sectionKeys = [...groupByStyle(rows.filter(({ kind }) => kind === 'section')).keys()];
   return {
-    mainLyricStyle: textRows.get(mainKey)?.[0]?.style,
+    mainLyricStyle,
     lyricKeys,
     chordKeys: new Set([...chordRows.keys()].filter(isChordKey)),
     sectionKeys: new Set(sectionKeys.filter((key) => !lyricKeys.has(key))),

@@ -9,6 +9,7 @@ const MIN_DETACHED_CHORD_GAP_RATIO = 1.5;
 /** Most rows follow at the usual spacing, so a low quantile finds it even in short stanzas. */
 const USUAL_GAP_QUANTILE = 0.25;
 const MIN_SAMPLE_COUNT = 3;
+const GAP_TOLERANCE_EM = 0.15;
 const DEFAULT_LINE_SPACING_EM = 1.5;
 
 type Transition = 'chordsToLyric' | 'lyricToChords' | 'lyricToLyric' | 'other';
@@ -39,8 +40,13 @@ function findGapBreaks(rows: ClassifiedRow[]): boolean[] {
     if (transitions[index] === 'chordsToLyric') {
       return gapAbove > Math.max(fontSize, chordsToLyric ?? 0) * MIN_DETACHED_CHORD_GAP_RATIO;
     }
-    const usualGap = (transitions[index] === 'lyricToLyric' ? lyricToLyric : undefined) ?? lyricToChords;
-    return gapAbove > (usualGap ?? fontSize * DEFAULT_LINE_SPACING_EM) + fontSize * MIN_STANZA_GAP_EM;
+    const isLyricPair = transitions[index] === 'lyricToLyric';
+    const isAbout = (a = NaN, b = NaN) => Math.abs(a - b) < fontSize * GAP_TOLERANCE_EM;
+    // Where chord rows are lower than lyric rows, an empty one cannot be mistaken for an empty line.
+    const hasEmptyChordRow =
+      !isAbout(chordsToLyric, lyricToChords) && isAbout(gapAbove - (chordsToLyric ?? NaN), lyricToChords);
+    const usualGap = (isLyricPair ? lyricToLyric : undefined) ?? lyricToChords ?? fontSize * DEFAULT_LINE_SPACING_EM;
+    return gapAbove > usualGap + fontSize * MIN_STANZA_GAP_EM && !(isLyricPair && hasEmptyChordRow);
   });
 }
 

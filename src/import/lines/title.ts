@@ -53,9 +53,11 @@ export function findTitle(rows: ClassifiedRow[], styles: SongStyles): Title | nu
   const titleRow = isLarge
     ? largestRow
     : headRows.find((row) => row.kind !== 'blank' && getFontSize(row) >= getFontSize(largestRow));
-  if (!titleRow || titleRow.leadingLabel || !canBeTitle(titleRow)) return null;
+  if (!titleRow || !canBeTitle(titleRow)) return null;
 
   const startIndex = rows.indexOf(titleRow);
+  // A song number looks like a verse number, but a verse goes on in the next row.
+  if (titleRow.leadingLabel && !isLarge && rows[startIndex + 1]?.kind !== 'blank') return null;
   const isStyled = !styles.lyricKeys.has(titleRow.styleKey);
   if (!isStyled && !isPlainTitle(rows, startIndex)) return null;
   const text = getTitleText(titleRow);

@@ -1,0 +1,28 @@
+import type { ChordReader, Token } from './chordReader';
+import type { Row } from './row';
+
+const SCRIPT_MAX_SIZE_RATIO = 0.85;
+
+/**
+ * Reads a row of chords with raised remarks that are no suffix, such as a G with `1/2 bar`. Each chord becomes a token
+ * of its own, so that it transposes. Returns null for any other row.
+ */
+export function readAnnotatedChords({ text, boxes }: Row, tokens: Token[], reader: ChordReader): Token[] | null {
+  const fontSize = boxes?.[0]?.fontSize;
+  if (!boxes || fontSize === undefined || !/^[A-H]/.test(text)) return null;
+  const isScript = (index: number) => (boxes[index]?.fontSize ?? fontSize) < fontSize * SCRIPT_MAX_SIZE_RATIO;
+  const splitTokens: Token[] = [];
+  for (const token of tokens) {
+    if (token.kind !== 'word' || isScript(token.start)) {
+      splitTokens.push(token);
+      continue;
+    }
+    let scriptStart = token.start;
+    while (scriptStart < token.end && !isScript(scriptStart)) scriptStart++;
+    const [chord, ...others] = reader.readWord(text.slice(token.start, scriptStart));
+    if (chord?.kind !== 'chord' || others.length > 0) return null;
+    splitTokens.push({ ...chord, start: token.start, end: scriptStart });
+    splitTokens.push({ text: text.slice(scriptStart, token.end), kind: 'word', start: scriptStart, end: token.end });
+  }
+  return splitTokens.length > tokens.length ? splitTokens : null;
+}

@@ -1,0 +1,79 @@
+import { parseMetadataRow } from '../lines/metadata';
+import { getMainBox, type Row } from '../lines/row';
+import { parseLabelPrefix, parseSectionLabel } from '../lines/sectionLabel';
+import { countWhere, findMaximum, groupBy } from '../lines/statistics';
+import type { ChordWordTest } from './chordWords';
+
+export interface DocumentRow {
+  row: Row;
+  /** Its index among the rows of its page. */
+  pageRowIndex: number;
+  hasChords: boolean;
+  /** Font and size. Color is left out, since a title may be white on a banner. */
+  typeface: string;
+  fontSize: number;
+}
+
+/** A title this much larger than the lyrics starts a song anywhere. Any other title must start a page. */
+const TITLE_MIN_SIZE_RATIO = 1.12;
+export const MAX_HEADER_ROW_COUNT = 5;
+const BRACKETED_CHORD_PATTERN = /[[(][A-H][#b]?(?:m|\d|sus|\/|[\])])/;
+
+function hasRaisedChord({ text, boxes = [] }: Row, fontSize: number): boolean {
+  return boxes.some(
+    (box, index) =>
+      box.fontSize < fontSize * 0.9 &&
+      /^[A-H]/.test(text.charAt(index)) &&
+      !/[a-z]{2}/.test(text.slice(index + 1, index + 3)),
+  );
+}
+
+export function describeRow(row: Row, pageRowIndex: number, isChordWord: ChordWordTest): DocumentRow {
+  const { font, fontSize = 0 } = getMainBox(row) ?? {};
+  const words = row.text.split(/ +/);
+  const chordCount = countWhere(words, isChordWord);
+  const hasChords =
+    chordCount > words.length / 2 ||
+    BRACKETED_CHORD_PATTERN.test(row.text) ||
+    (chordCount > 0 && hasRaisedChord(row, fontSize));
+  return { row, pageRowIndex, hasChords, typeface: `${font?.name} ${Math.round(fontSize * 2)}`, fontSize };
+}
+
+function canBeTitle({ row: { text } }: DocumentRow): boolean {
+  const isLabel = parseSectionLabel(text) !== null || parseLabelPrefix(text) !== null || text.endsWith(':');
+  const hasWords =
+    /\p{L}{2}/u.test(text.replace(/\b[A-H]\S{0,2}(?!\S)/g, '')) && !/^[([]|\[[A-H]\S{0,6}\]\S*\s*\p{L}/u.test(text);
+  return hasWords && !isLabel && parseMetadataRow(text)?.remainder !== '';
+}
+
+/** The first song's title is the largest heading on the page of the first chord. */
+function findFirstTitle(rows: DocumentRow[], isSungRow: (row: DocumentRow) => boolean): DocumentRow | undefined {
+  const firstChordIndex = Math.max(0, rows.findIndex(isSungRow));
+  const pageStartIndex = firstChordIndex - (rows[firstChordIndex]?.pageRowIndex ?? 0);
+  const headRows = rows.slice(pageStartIndex, Math.max(firstChordIndex, pageStartIndex + MAX_HEADER_ROW_COUNT));
+  return findMaximum(
+    headRows.filter((row) => !isSungRow(row) && canBeTitle(row)),
+    ({ fontSize }) => fontSize,
+  );
+}
+
+/** Finds the rows that look like the first song's title, by their index. */
+export function findTitleIndexes(rows: DocumentRow[]): Set<number> {
+  const countCharacters = (typefaceRows: DocumentRow[]) =>
+    typefaceRows.reduce((count, { row }) => count + row.text.replace(/ +/g, '').length, 0);
+  const bodyRow = findMaximum(groupBy(rows, ({ typeface }) => typeface).values(), countCharacters)?.[0];
+  const isLarge = ({ fontSize }: DocumentRow) => fontSize >= (bodyRow?.fontSize ?? 0) * TITLE_MIN_SIZE_RATIO;
+  // A title may name its key in parentheses.
+  const isSungRow = (row?: DocumentRow) =>
+    row !== undefined && row.hasChords && !(isLarge(row) && /\)$/.test(row.row.text));
+  const firstTitle = findFirstTitle(rows, isSungRow);
+  const hasKeyBelow = (index: number) =>
+    rows.slice(index, index + MAX_HEADER_ROW_COUNT).some(({ row }) => parseMetadataRow(row.text)?.fields.key);
+  const titleIndexes = new Set<number>();
+  rows.forEach((row, index) => {
+    if (row.typeface !== firstTitle?.typeface || isSungRow(row)) return;
+    const startsPage = row.pageRowIndex === 0 && (row.typeface !== bodyRow?.typeface || hasKeyBelow(index));
+    if ((row === firstTitle || isLarge(row) || startsPage) && canBeTitle(row)) titleIndexes.add(index);
+  });
+  return titleIndexes;
+}
