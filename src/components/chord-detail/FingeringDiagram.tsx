@@ -9,7 +9,7 @@ import {
 import { FONTS } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
-/** In points. */
+/** In viewBox units, which are points at the default width. */
 const WIDTH = 108;
 const HEIGHT = 118;
 const GRID_TOP = 22;
@@ -24,8 +24,14 @@ const FONT_SIZE = 10;
 const BASELINE_OFFSET = 0.36 * FONT_SIZE;
 const MIN_FRET_COUNT = 4;
 
+interface FingeringDiagramProps {
+  fingering: Fingering;
+  instrument: FrettedInstrument;
+  width?: number;
+}
+
 /** A chord box: strings run down from the nut, or from the numbered fret. */
-export function FingeringDiagram({ fingering, instrument }: { fingering: Fingering; instrument: FrettedInstrument }) {
+export function FingeringDiagram({ fingering, instrument, width = WIDTH }: FingeringDiagramProps) {
   const { colors } = useTheme();
   const { lowestFret, highestFret } = getFretRange(fingering);
   const firstFret = highestFret <= MIN_FRET_COUNT ? 1 : lowestFret;
@@ -44,7 +50,7 @@ export function FingeringDiagram({ fingering, instrument }: { fingering: Fingeri
   const font = { fontFamily: FONTS.bold, fontSize: FONT_SIZE };
 
   return (
-    <Svg width={WIDTH} height={HEIGHT}>
+    <Svg width={width} height={(width * HEIGHT) / WIDTH} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
       <Path
         d={[...fretLines, ...stringLines].join('')}
         stroke={colors.textMuted}
