@@ -38,7 +38,7 @@ function formatChordLyricLine({ text, chords }: Line, displayToken: DisplayToken
   }
   // Empty brackets keep slashes that stand under chords from being read as part of a chord-only line.
   const hasOnlyBars = chords.length > 0 && text.split(' ').every((word) => word === '' || BAR_TOKEN_PATTERN.test(word));
-  return output + escapeLyric(paddedText.slice(index)) + (hasOnlyBars ? '[]' : '');
+  return (hasOnlyBars ? '[]' : '') + output + escapeLyric(paddedText.slice(index));
 }
 
 /** Keeps the gaps between the tokens. A line needs one bracket to be read as a chord line. */

@@ -9,8 +9,16 @@ const LONG_LINE =
   'A[G]long the winding [G/B]river where the [Cadd9]evening lanterns [D]glow, we [Em7]wander through the ' +
   'mea[Am7]dow and we [Dsus4]listen to the [D]water as it [G]carries every [C]story down to [D7]everlasting [G]seas';
 const TIGHT_LINE = '[Gmaj7]Hal[F#m7b5]le[B7sus4]lu[Em7]jah, [Cadd9]I [D/F#]a[G]rise [Am7]in [Bm7]it';
-const WIDE_SONG = { title: 'River Road', originalKey: 'G', sheet: `# Verse 1\n${LONG_LINE}\n${TIGHT_LINE}\n${LONG_LINE}` };
-const LONG_SONG = { title: 'Long Road', originalKey: 'G', sheet: Array(40).fill(`${LONG_LINE}\n${TIGHT_LINE}`).join('\n') };
+const WIDE_SONG = {
+  title: 'River Road',
+  originalKey: 'G',
+  sheet: `# Verse 1\n${LONG_LINE}\n${TIGHT_LINE}\n${LONG_LINE}`,
+};
+const LONG_SONG = {
+  title: 'Long Road',
+  originalKey: 'G',
+  sheet: Array(40).fill(`${LONG_LINE}\n${TIGHT_LINE}`).join('\n'),
+};
 
 async function printPages(page, songs, format = 'A4') {
   await page.setContent(exportSongs({ format: 'pdf', title: 'Sunday', songs }).content);
@@ -41,7 +49,13 @@ for (const format of ['A4', 'Letter']) {
 }
 
 test('a printed song imports with its fields', async ({ page }) => {
-  const fields = { artist: 'John Newton', originalKey: 'G', originalCapo: 2, tempo: 84, copyright: '© 2026 Example Music' };
+  const fields = {
+    artist: 'John Newton',
+    originalKey: 'G',
+    originalCapo: 2,
+    tempo: 84,
+    copyright: '© 2026 Example Music',
+  };
   const [imported] = await printAndImport(page, [createExportedSong({ ...AMAZING_GRACE, ...fields })]);
   expect(imported).toMatchObject({ ...fields, title: 'Amazing Grace', timeSignature: '3/4' });
 });
@@ -66,7 +80,8 @@ test('a printed set imports as its songs, with every chord on its syllable', asy
 
 test('no page ends with a row of chords', async ({ page }) => {
   const pages = await printPages(page, [createExportedSong(LONG_SONG)]);
-  const endsInBoldText = ({ glyphs }) => glyphs.reduce((lowest, glyph) => (glyph.y > lowest.y ? glyph : lowest)).font.isBold;
+  const endsInBoldText = ({ glyphs }) =>
+    glyphs.reduce((lowest, glyph) => (glyph.y > lowest.y ? glyph : lowest)).font.isBold;
   expect(pages.length).toBeGreaterThan(3);
   expect(pages.filter(endsInBoldText)).toHaveLength(0);
 });

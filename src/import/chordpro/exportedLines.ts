@@ -8,7 +8,7 @@ const EXPORTED_SYNTAX: BracketSyntax = {
   isChordRowWord: (word) => BAR_TOKEN_PATTERN.test(word),
   minTokenGap: 0,
 };
-/** For a line that ends in empty brackets, whose bar lines and slashes are its lyric. */
+/** For a line that starts with empty brackets, whose bar lines and slashes are its lyric. */
 const LYRIC_SYNTAX: BracketSyntax = { ...EXPORTED_SYNTAX, isChordRowWord: () => false };
 
 function readLine({ role, text }: SourceLine): Line[] {
@@ -25,7 +25,7 @@ function readLine({ role, text }: SourceLine): Line[] {
       return [createTextLine('tab', unescapeTablature(text))];
     case 'grid':
     case 'text':
-      return [parseBracketLine(text, text.endsWith('[]') ? LYRIC_SYNTAX : EXPORTED_SYNTAX)];
+      return [parseBracketLine(text, text.startsWith('[]') ? LYRIC_SYNTAX : EXPORTED_SYNTAX)];
   }
 }
 

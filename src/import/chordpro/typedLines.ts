@@ -27,6 +27,8 @@ interface SongContext {
 
 const STANZA_BREAK = createTextLine('lyric', '');
 const MARKUP_PATTERN = /<\/?(?:[bius]|tt|big|small|su[bp]|span)(?: [^<>]*)?>/g;
+/** A quick test for `Chorus: ...` and `[Chorus] ...`, which an annotation fails. */
+const LABEL_PREFIX_HINT_PATTERN = /^[^[]{2,32}:|^\[[^\]*]{4}/;
 const BRACKETED_NAME_PATTERN = /^\(([^()]+)\)$/;
 
 function removeMarkup(text: string): string {
@@ -60,7 +62,7 @@ function readBracketedText(sourceText: string, { syntax }: SongContext): Line[] 
     const name = parseSectionLabel(text) ?? (text.includes('(') ? null : BRACKETED_NAME_PATTERN.exec(soleToken)?.[1]);
     if (name) return [createTextLine('section', name)];
   }
-  const prefix = /^[^\]]{2,32}:|^\[[^\]]{4}/.test(text) && line.type !== 'chord' ? parseLabelPrefix(text) : null;
+  const prefix = LABEL_PREFIX_HINT_PATTERN.test(text) && line.type !== 'chord' ? parseLabelPrefix(text) : null;
   if (!prefix) return [line];
   return [createTextLine('section', prefix.label), parseBracketLine(text.slice(prefix.length).trimStart(), syntax)];
 }
