@@ -30,6 +30,10 @@ function isStaffGlyph(glyph: Glyph): boolean {
   return glyph.text === STAFF_TEXT;
 }
 
+function isVisible({ x, y, width, fontSize }: Glyph, page: GlyphPage): boolean {
+  return fontSize > 0 && x + width >= 0 && x <= page.width && y >= 0 && y - fontSize <= page.height;
+}
+
 function findNotationFontNames(glyphs: Glyph[], isOnStaff: (glyph: Glyph) => boolean): Set<string> {
   const notationFonts = [...groupBy(glyphs, ({ font }) => font.name)].filter(([name, fontGlyphs]) => {
     const letters = new Set(fontGlyphs.map(({ text }) => text).filter((text) => text >= 'a' && text <= 'z'));
@@ -47,9 +51,7 @@ export function hasNotation({ glyphs }: GlyphPage): boolean {
 }
 
 export function splitPageParts(page: GlyphPage): PageParts {
-  const glyphs = page.glyphs.filter(
-    ({ x, y, width, fontSize }) => fontSize > 0 && Number.isFinite(x + y + width + fontSize),
-  );
+  const glyphs = page.glyphs.filter((glyph) => isVisible(glyph, page));
   const staves = glyphs
     .filter(isStaffGlyph)
     .map(({ y, fontSize }) => ({ top: y - fontSize, bottom: y }))
