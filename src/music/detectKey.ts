@@ -37,6 +37,8 @@ const MAJOR_MODE_BONUS = 0.1;
 interface ChordUsage {
   pitchClass: number;
   quality: ChordQuality;
+  /** A chord over another bass note is a passing chord, not the tonic. */
+  isInverted: boolean;
   /** Its share of all the chords. */
   share: number;
   boundaryBonus: number;
@@ -44,11 +46,13 @@ interface ChordUsage {
 
 function countUsages(chords: Chord[]): ChordUsage[] {
   const usages = new Map<string, ChordUsage>();
-  chords.forEach(({ root, suffix }, index) => {
+  chords.forEach(({ root, suffix, bass }, index) => {
     const pitchClass = getPitchClass(root);
-    const name = `${pitchClass} ${suffix}`;
+    const isInverted = bass !== null;
+    const name = `${pitchClass} ${suffix} ${isInverted}`;
     const usage = usages.get(name) ?? {
       pitchClass,
+      isInverted,
       quality: analyzeSuffix(suffix).quality,
       share: 0,
       boundaryBonus: 0,
@@ -61,11 +65,14 @@ function countUsages(chords: Chord[]): ChordUsage[] {
   return [...usages.values()];
 }
 
-function getRole({ pitchClass, quality }: ChordUsage, key: Key): 'tonic' | 'diatonic' | 'borrowed' | 'foreign' {
+function getRole(
+  { pitchClass, quality, isInverted }: ChordUsage,
+  key: Key,
+): 'tonic' | 'diatonic' | 'borrowed' | 'foreign' {
   const semitones = toPitchClass(pitchClass - getPitchClass(key.tonic));
   const diatonicQualities = DIATONIC_QUALITIES[key.mode][semitones];
   if (diatonicQualities && (diatonicQualities.includes(quality) || THIRDLESS_QUALITIES.includes(quality))) {
-    return semitones === 0 ? 'tonic' : 'diatonic';
+    return semitones === 0 && !isInverted ? 'tonic' : 'diatonic';
   }
   return BORROWED_QUALITIES[key.mode][semitones]?.includes(quality) ? 'borrowed' : 'foreign';
 }

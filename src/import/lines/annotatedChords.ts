@@ -12,17 +12,21 @@ export function readAnnotatedChords({ text, boxes }: Row, tokens: Token[], reade
   if (!boxes || fontSize === undefined || !/^[A-H]/.test(text)) return null;
   const isScript = (index: number) => (boxes[index]?.fontSize ?? fontSize) < fontSize * SCRIPT_MAX_SIZE_RATIO;
   const splitTokens: Token[] = [];
+  let hasRemark = false;
   for (const token of tokens) {
-    if (token.kind !== 'word' || isScript(token.start)) {
-      splitTokens.push(token);
-      continue;
+    const previous = splitTokens.at(-1);
+    if (previous?.kind === 'word' && isScript(token.start)) {
+      Object.assign(previous, { text: text.slice(previous.start, token.end), end: token.end });
+    } else if (token.kind !== 'word') splitTokens.push(token);
+    else {
+      let scriptStart = token.start;
+      while (scriptStart < token.end && !isScript(scriptStart)) scriptStart++;
+      const [chord, ...others] = reader.readWord(text.slice(token.start, scriptStart));
+      if (chord?.kind !== 'chord' || others.length > 0) return null;
+      splitTokens.push({ ...chord, start: token.start, end: scriptStart });
+      splitTokens.push({ text: text.slice(scriptStart, token.end), kind: 'word', start: scriptStart, end: token.end });
+      hasRemark = true;
     }
-    let scriptStart = token.start;
-    while (scriptStart < token.end && !isScript(scriptStart)) scriptStart++;
-    const [chord, ...others] = reader.readWord(text.slice(token.start, scriptStart));
-    if (chord?.kind !== 'chord' || others.length > 0) return null;
-    splitTokens.push({ ...chord, start: token.start, end: scriptStart });
-    splitTokens.push({ text: text.slice(scriptStart, token.end), kind: 'word', start: scriptStart, end: token.end });
   }
-  return splitTokens.length > tokens.length ? splitTokens : null;
+  return hasRemark ? splitTokens : null;
 }

@@ -1,3 +1,4 @@
+import { MAX_ARTIST_LENGTH } from '../../song/song';
 import type { ClassifiedRow } from './classifyRows';
 import { parseMetadataRow, type SongFields } from './metadata';
 import { collectStyles, type SongStyles } from './songStyles';
@@ -5,13 +6,12 @@ import { findTitle } from './title';
 
 /** A header has at most this many rows under its title that look like lyrics. */
 const MAX_PLAIN_CREDIT_ROW_COUNT = 2;
-const MAX_ARTIST_LENGTH = 80;
+const MIN_WRAPPED_CREDIT_LENGTH = 55;
 /** `Tune: Nicaea`, an address, or a credit. */
 const HEADER_TEXT_PATTERN = /^\p{Lu}[\p{L} ]{1,20}: +\S|https?:\/\/|^[Bb]y \p{Lu}/u;
-const ARTIST_PATTERN = /^(?:by:? )?\(?([\p{L}\d'‘"“][^:!?[\]]*?)\)?(?:,? [-–] \d{4}|, \d{4})?$/iu;
-/** A reference to a hymnal, or a playing instruction. */
+/** A labeled value, an address, a reference to a hymnal, or a playing instruction. */
 const NOT_ARTIST_PATTERN =
-  /\b(?:n|no|p)\. ?\d|^\P{L}*$|www\.|\b(?:strum|slow|swing|moderate|intro|chords?|notes?|play|capo)/iu;
+  /^[^\p{L}\d'‘"“]|^\P{L}*$|^[\p{L} ]+:|https?:|www\.|\b(?:n|no|p)\. ?\d|\b(?:strum|slowly|moderately|intro|chords?|notes?|play|capo)\b/iu;
 const CREDIT_SEPARATOR_PATTERN = / {3,}| [·|•] /;
 
 export interface SongHeader {
@@ -64,21 +64,26 @@ function countCreditRows(rows: ClassifiedRow[], styles: SongStyles, isTitleStyle
   return count;
 }
 
-/** Takes the artist from the first credit row. The other credits become comments. */
+function parseArtist(credit: string): string | undefined {
+  const name = /^\((.*)\)$/.exec(credit)?.[1] ?? credit.replace(/^by:? /i, '');
+  const isRemark = credit.startsWith('(') && /^\p{Ll}|^(?:\S+ ){4}/u.test(name);
+  return isRemark || name.length > MAX_ARTIST_LENGTH || NOT_ARTIST_PATTERN.test(name) ? undefined : name;
+}
+
+/** Takes the artist from the first credit row, with the next one if it is wrapped. The others become comments. */
 function readCredits(creditRows: ClassifiedRow[]): { artist: string | undefined; commentRows: ClassifiedRow[] } {
   const commentRows = creditRows.map((row): ClassifiedRow => (row.kind === 'text' ? { ...row, kind: 'comment' } : row));
-  const index = creditRows.findIndex(({ kind }) => kind === 'text');
-  const [credit = '', ...otherCredits] = creditRows[index]?.row.text.trim().split(CREDIT_SEPARATOR_PATTERN) ?? [];
-  const isName =
-    credit.length <= MAX_ARTIST_LENGTH && !NOT_ARTIST_PATTERN.test(credit) && !/^\((?:\S+ ){4}|^\(\p{Ll}/u.test(credit);
-  const name = isName ? ARTIST_PATTERN.exec(credit)?.[1] : undefined;
-  if (!name) return { artist: undefined, commentRows };
-  const rest =
-    otherCredits.length > 0
-      ? [{ ...(commentRows[index] as ClassifiedRow), row: { text: otherCredits.join(' · ') } }]
-      : [];
-  const artist = name.includes('(') && credit.endsWith(')') && !name.endsWith(')') ? `${name})` : name;
-  return { artist, commentRows: [...rest, ...commentRows.slice(index + 1)] };
+  const index = commentRows.findIndex(({ kind }) => kind === 'comment');
+  const [firstRow, nextRow] = commentRows.slice(index);
+  if (index < 0 || !firstRow) return { artist: undefined, commentRows };
+  const isWrapped =
+    firstRow.row.text.length >= MIN_WRAPPED_CREDIT_LENGTH && firstRow.style && nextRow?.styleKey === firstRow.styleKey;
+  const text = isWrapped ? `${firstRow.row.text} ${nextRow.row.text}` : firstRow.row.text;
+  const [credit = '', ...otherCredits] = text.trim().split(CREDIT_SEPARATOR_PATTERN);
+  const artist = parseArtist(credit);
+  if (artist === undefined) return { artist, commentRows };
+  const restRows = otherCredits.length > 0 ? [{ ...firstRow, row: { text: otherCredits.join(' · ') } }] : [];
+  return { artist, commentRows: [...restRows, ...commentRows.slice(index + (isWrapped ? 2 : 1))] };
 }
 
 /** Separates the title, the artist and the other printed fields from the song's rows. `knownFields` win. */

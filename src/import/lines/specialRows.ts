@@ -2,7 +2,7 @@ const TABLATURE_PATTERN = /^\s*(?:[A-Ha-h][#b]?\d?\s?)?[|:[\]]{0,2}[-–—\d]/;
 const TABLATURE_CHARACTER_PATTERN = /[-–—\d|]/g;
 const MIN_TABLATURE_DASH_COUNT = 4;
 const MIN_TABLATURE_CHARACTER_SHARE = 0.6;
-const RULE_PATTERN = /^\s*[-–—_=*~#]{4,}\s*$/;
+const RULE_PATTERN = /^\s*(?:[-–—_=*~#]{4,}|\.{10,})\s*$/;
 const TUNING_PATTERN =
   /^\s*\(?(?:(?:standard|guitar|ukulele) )?(?:tuning|afina[cç][aã]o|afinaci[oó]n|accordage|accordatura|stimmung)\s*[:-]|^\s*(?:E A D G B E|G C E A)\s*$/i;
 /** `G 320003`, `Am7: x-0-2-0-1-0`, `C = 0003`; one or more in a row. */

@@ -8,6 +8,7 @@ import type { Word } from './words';
 const SEGMENT_MAX_GAP_EM = 0.7;
 const MIN_LYRIC_LENGTH = 8;
 const MAX_SPLIT_DEPTH = 6;
+const MAX_GUTTER_WIDTH_EM = 2;
 /** Bar lines, beat marks and counts. */
 const MARK_PATTERN = /^[^\p{L}]*\p{L}?[^\p{L}]*$/u;
 
@@ -37,4 +38,25 @@ export function splitIntoBlocks(words: Word[], bodyFontSize: number, isChordWord
     role: getRole(segment, isChordWord),
   }));
   return splitSegments(segments, bodyFontSize, 0).map((block) => block.flatMap((segment) => segment.words));
+}
+
+function getBounds(words: Word[]): { left: number; right: number; top: number; bottom: number } {
+  const bounds = { left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
+  for (const { left, right, y } of words) {
+    bounds.left = Math.min(bounds.left, left);
+    bounds.right = Math.max(bounds.right, right);
+    bounds.top = Math.min(bounds.top, y);
+    bounds.bottom = Math.max(bounds.bottom, y);
+  }
+  return bounds;
+}
+
+/** Estimates how far the text of each block could run: to near the next column, or to a margin like the left one. */
+export function estimateRightEdges(blocks: Word[][], pageWidth: number, bodyFontSize: number): number[] {
+  const allBounds = blocks.map(getBounds);
+  const marginX = pageWidth - allBounds.reduce((x, { left }) => Math.min(x, left), Infinity);
+  return allBounds.map(({ left, top, bottom }) => {
+    const rightNeighbors = allBounds.filter((other) => other.left > left && other.top < bottom && other.bottom > top);
+    return rightNeighbors.reduce((x, other) => Math.min(x, other.left), marginX) - MAX_GUTTER_WIDTH_EM * bodyFontSize;
+  });
 }

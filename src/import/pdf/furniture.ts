@@ -3,13 +3,7 @@ import { parseSectionLabel } from '../lines/sectionLabel';
 import { groupBy } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
 import { findSegments, type Segment } from './segments';
-import type { Word } from './words';
-
-export interface WordPage {
-  height: number;
-  /** Ordered from the top. */
-  words: Word[];
-}
+import type { WordPage } from './words';
 
 /** Headers and footers lie within this share of the page's height from its edge. */
 const MARGIN_HEIGHT_SHARE = 0.15;
@@ -93,8 +87,8 @@ function findRunningSegments(segments: MarginSegment[], pageCount: number, bodyF
   });
 }
 
-/** Removes page numbers, print stamps, and running headers and footers. Returns the remaining words of each page. */
-export function removeFurniture(pages: WordPage[], bodyFontSize: number, isChordWord: ChordWordTest): Word[][] {
+/** Removes page numbers, print stamps, and running headers and footers.   */
+export function removeFurniture(pages: WordPage[], bodyFontSize: number, isChordWord: ChordWordTest): WordPage[] {
   const segments = pages.flatMap((page, pageIndex) =>
     [false, true].flatMap((isFooter) => listMarginSegments(page, pageIndex, isFooter, bodyFontSize, isChordWord)),
   );
@@ -105,5 +99,5 @@ export function removeFurniture(pages: WordPage[], bodyFontSize: number, isChord
     ...findRunningSegments(segments, pages.length, bodyFontSize),
   ];
   const removedWords = new Set(furniture.flatMap(({ words }) => words));
-  return pages.map(({ words }) => words.filter((word) => !removedWords.has(word)));
+  return pages.map((page) => ({ ...page, words: page.words.filter((word) => !removedWords.has(word)) }));
 }

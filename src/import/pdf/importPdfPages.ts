@@ -1,7 +1,8 @@
 import type { ImportResult } from '../importResult';
 import { importRows } from '../lines/importRows';
-import { createChordWordTest } from './chordWords';
-import { splitIntoBlocks } from './columns';
+import type { Row } from '../lines/row';
+import { createChordWordTest, type ChordWordTest } from './chordWords';
+import { estimateRightEdges, splitIntoBlocks } from './columns';
 import { removeDiagrams } from './diagrams';
 import { importEngravedPages } from './engraved/importEngravedPages';
 import { removeFurniture } from './furniture';
@@ -11,26 +12,31 @@ import { isReadable } from './readability';
 import { createRows } from './rows';
 import { removeSongMap } from './songMap';
 import { splitSongs } from './splitSongs';
-import { findWords, getBodyFontSize } from './words';
+import { findWords, getBodyFontSize, type WordPage } from './words';
+
+function createPageRows({ words, width }: WordPage, bodyFontSize: number, isChordWord: ChordWordTest): Row[] {
+  const blocks = splitIntoBlocks(words, bodyFontSize, isChordWord);
+  const rightEdges = estimateRightEdges(blocks, width, bodyFontSize);
+  return blocks.flatMap((block, index) => createRows(block, rightEdges[index]));
+}
 
 function importTextPages(glyphPages: GlyphPage[], sourceFileName: string): ImportResult {
-  const allPages = glyphPages.map(({ pageNumber, height, glyphs }) => ({
-    pageNumber,
-    height,
-    words: findWords(normalizeGlyphs(glyphs)),
-  }));
-  const pages = allPages.filter(({ words }) => isReadable(words));
-  const unreadablePageNumbers = allPages.filter((page) => !pages.includes(page)).map(({ pageNumber }) => pageNumber);
+  const pages: WordPage[] = [];
+  const unreadablePageNumbers: number[] = [];
+  for (const { pageNumber, width, height, glyphs } of glyphPages) {
+    const words = findWords(normalizeGlyphs(glyphs));
+    if (isReadable(words)) pages.push({ width, height, words });
+    else unreadablePageNumbers.push(pageNumber);
+  }
 
   const bodyFontSize = getBodyFontSize(pages.flatMap(({ words }) => words));
   const isChordWord = createChordWordTest();
-  const pagesWithoutDiagrams = pages.map(({ height, words }) => ({
-    height,
-    words: removeDiagrams(removeSongMap(words), bodyFontSize, isChordWord),
+  const pagesWithoutDiagrams = pages.map((page) => ({
+    ...page,
+    words: removeDiagrams(removeSongMap(page.words), bodyFontSize, isChordWord),
   }));
-  const rowsByPage = removeFurniture(pagesWithoutDiagrams, bodyFontSize, isChordWord).map((words) =>
-    splitIntoBlocks(words, bodyFontSize, isChordWord).flatMap(createRows),
-  );
+  const songPages = removeFurniture(pagesWithoutDiagrams, bodyFontSize, isChordWord);
+  const rowsByPage = songPages.map((page) => createPageRows(page, bodyFontSize, isChordWord));
   const songs = splitSongs(rowsByPage, isChordWord)
     .map((rows) => importRows(rows, sourceFileName))
     .filter(({ content }) => content.lines.length > 0);

@@ -122,12 +122,12 @@ function createRow(baseline: Baseline): Row {
   return { text, boxes };
 }
 
-/** Turns the words of one column into rows, from the top. */
-export function createRows(words: Word[]): Row[] {
+/** Turns the words of one column into rows, from the top. Text could have run up to `minColumnRight` unwrapped. */
+export function createRows(words: Word[], minColumnRight = 0): Row[] {
   const textWords = words.filter(({ text }) => text.replaceAll(PICTOGRAM_TEXT, '') !== '');
   const baselines = mergeScriptBaselines(groupByBaseline(textWords).map(createBaseline));
   const getRight = (rowWords: Word[]) => rowWords.reduce((right, word) => Math.max(right, word.right), -Infinity);
-  const columnRight = getRight(textWords);
+  const columnRight = Math.max(minColumnRight, getRight(textWords));
   return baselines.map((baseline, index) => {
     const previous = baselines[index - 1];
     const gapAbove = previous && baseline.y - previous.y;

@@ -48,13 +48,11 @@ function canBeTitle({ row: { text } }: DocumentRow): boolean {
 
 /** The first song's title is the largest heading on the page of the first chord. */
 function findFirstTitle(rows: DocumentRow[], isSungRow: (row: DocumentRow) => boolean): DocumentRow | undefined {
-  const firstChordIndex = Math.max(0, rows.findIndex(isSungRow));
+  const firstChordIndex = rows.findIndex(isSungRow);
   const pageStartIndex = firstChordIndex - (rows[firstChordIndex]?.pageRowIndex ?? 0);
-  const headRows = rows.slice(pageStartIndex, Math.max(firstChordIndex, pageStartIndex + MAX_HEADER_ROW_COUNT));
-  return findMaximum(
-    headRows.filter((row) => !isSungRow(row) && canBeTitle(row)),
-    ({ fontSize }) => fontSize,
-  );
+  const headRows =
+    firstChordIndex < 0 ? rows.slice(0, MAX_HEADER_ROW_COUNT) : rows.slice(pageStartIndex, firstChordIndex);
+  return findMaximum(headRows.filter(canBeTitle), ({ fontSize }) => fontSize);
 }
 
 /** Finds the rows that look like the first song's title, by their index. */

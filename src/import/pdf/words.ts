@@ -15,6 +15,13 @@ export interface Word {
   followsSpace: boolean;
 }
 
+export interface WordPage {
+  width: number;
+  height: number;
+  /** Ordered from the top. */
+  words: Word[];
+}
+
 /** A wider gap is a space. Kerning stays below it, and the narrowest spaces of justified text above it. */
 export const MIN_SPACE_WIDTH_EM = 0.14;
 /** How far a superscript or subscript is from its baseline at most. A chord above a lyric is farther. */
