@@ -84,6 +84,11 @@ test('a file that ends anywhere after its format is cut short', async () => {
   }
 });
 
+test('text in front of a backup makes it a damaged backup, not another kind of file', async () => {
+  const { problem } = await parseBackup(async () => Buffer.from(`My songs:\n${FILE_TEXT}`));
+  expect(problem).toEqual({ reason: 'invalidJson', validSongCount: 0 });
+});
+
 test('no damaged byte makes the parser throw', async () => {
   const property = fc.asyncProperty(fc.nat(FILE_TEXT.length), fc.nat(255), async (index, byte) => {
     const bytes = Buffer.from(FILE_TEXT).fill(byte, index, index + 1);

@@ -6,10 +6,11 @@ import { rootSchema } from './schema';
 export type ParseBackupResult = { ok: true; backup: Backup } | { ok: false; problem: BackupProblem };
 
 /** Checks the most general cause first: a newer version's songs, for example, are not this version's to judge. */
-function findFileProblem({ root, songs, songProblem, syntaxProblem }: BackupScan): BackupProblem | null {
+function findFileProblem(scan: BackupScan): BackupProblem | null {
+  const { root, songs, songProblem, syntaxProblem, isFormatNearError } = scan;
   if (syntaxProblem === 'empty' || syntaxProblem === 'notText') return { reason: syntaxProblem };
-  // An editor may have moved `format` behind the point where the file breaks off.
-  const isBackup = root.format === BACKUP_FORMAT || (syntaxProblem !== null && songs.length > 0);
+  // A syntax error can come before `format`, so a broken backup is also recognized by other signs.
+  const isBackup = root.format === BACKUP_FORMAT || isFormatNearError || (syntaxProblem !== null && songs.length > 0);
   if (!isBackup) return { reason: 'wrongFormat' };
   if (typeof root.version === 'number' && root.version > BACKUP_VERSION) return { reason: 'newerVersion' };
   if (syntaxProblem === 'cutShort') return { reason: 'cutShort' };

@@ -1,6 +1,6 @@
 import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
 import { getFieldProblem, type BackupProblem } from './backupProblem';
-import { encodeSong, type EncodedSong } from './format';
+import { BACKUP_FORMAT, encodeSong, type EncodedSong } from './format';
 import { songSchema } from './schema';
 
 /** Resolves to the file's next bytes, and to an empty array at its end. */
@@ -13,6 +13,8 @@ export interface BackupScan {
   songs: EncodedSong[];
   songProblem: BackupProblem | null;
   syntaxProblem: 'empty' | 'notText' | 'invalidJson' | 'cutShort' | null;
+  /** The text around an `invalidJson` error names the format, as when something was pasted in front of a backup. */
+  isFormatNearError?: boolean;
 }
 
 function addSong(scan: BackupScan, value: unknown): void {
@@ -60,7 +62,7 @@ export async function scanBackup(readChunk: ReadChunk): Promise<BackupScan> {
       parser.write(text);
     } catch (error) {
       if (!(error instanceof TokenizerError || error instanceof TokenParserError)) throw error;
-      return { ...scan, syntaxProblem: 'invalidJson' };
+      return { ...scan, syntaxProblem: 'invalidJson', isFormatNearError: text.includes(BACKUP_FORMAT) };
     }
   }
   if (isBlank) return { ...scan, syntaxProblem: 'empty' };

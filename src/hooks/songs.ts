@@ -105,6 +105,8 @@ export function useUpdateSongView(id: string) {
     (update: Update<Song, Partial<SongView>>) => {
       const { queryKey } = songQuery(store, id);
       const song = queryClient.getQueryData(queryKey);
+      // A gesture may end after its song was deleted.
+      if (song === null) return;
       if (!song) throw new Error(`id must identify a song that useSong has loaded, got "${id}"`);
       const changes = getSongViewChanges(song, resolveUpdate(update, song));
       applyOptimisticUpdate(queryClient, {

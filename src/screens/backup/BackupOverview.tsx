@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
@@ -9,7 +8,6 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { KeyRing } from '../../components/KeyRing';
-import { ListRow } from '../../components/ListRow';
 import { ScreenScrollView } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import type { BackupState } from '../../storage/backup/backupState';
@@ -46,38 +44,58 @@ export function BackupOverview({ state, isBusy, onBackUp, onPickFile, onUndo }: 
   const isLibraryEmpty = songCount + setlistCount === 0;
   return (
     <ScreenScrollView>
-      <View style={styles.summary}>
-        <KeyRing icon={Archive} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="heading" style={styles.centered}>
-            {isLibraryEmpty ? 'Nothing to back up yet' : describeContents(songCount, setlistCount)}
-          </Text>
-          <Text color="textMuted" style={styles.centered}>
-            {isLibraryEmpty
-              ? 'Moving from another device? Create a backup there, send it here and restore it.'
-              : 'One file holds your songs, setlists and settings. Keep it in your cloud drive or mail it to yourself.'}
-          </Text>
+      <View style={styles.layout}>
+        <View style={styles.summary}>
+          <KeyRing icon={Archive} />
+          <View style={styles.texts}>
+            <Text role="heading" variant="heading" style={styles.centered}>
+              {isLibraryEmpty ? 'Nothing to back up yet' : describeContents(songCount, setlistCount)}
+            </Text>
+            <Text color="textMuted" style={styles.centered}>
+              {isLibraryEmpty
+                ? 'Moving from another device? Create a backup there, send it here and restore it.'
+                : 'Save your songs, setlists and settings as one file, and keep it somewhere safe.'}
+            </Text>
+          </View>
+          {(!isLibraryEmpty || lastBackupAt !== null) && <LastBackupBadge lastBackupAt={lastBackupAt} />}
         </View>
-        {(!isLibraryEmpty || lastBackupAt !== null) && <LastBackupBadge lastBackupAt={lastBackupAt} />}
+        <View style={styles.actions}>
+          {!isLibraryEmpty && <Button title="Create backup" icon={Share} disabled={isBusy} onPress={onBackUp} />}
+          <Button
+            title="Restore from a file"
+            icon={FolderOpen}
+            variant={isLibraryEmpty ? 'primary' : 'secondary'}
+            disabled={isBusy}
+            onPress={onPickFile}
+          />
+          {snapshot && (
+            <Card style={styles.undoCard}>
+              <UndoRow snapshot={snapshot} disabled={isBusy} onUndo={onUndo} />
+            </Card>
+          )}
+        </View>
       </View>
-      {!isLibraryEmpty && <Button title="Create backup" icon={Share} disabled={isBusy} onPress={onBackUp} />}
-      <Card footer="You see what a file holds before anything changes, and you can undo a restore.">
-        <ListRow
-          icon={FolderOpen}
-          title="Restore from a file"
-          trailing={<Icon icon={ChevronRight} size={18} color="textMuted" />}
-          disabled={isBusy}
-          onPress={onPickFile}
-        />
-        {snapshot && <UndoRow snapshot={snapshot} disabled={isBusy} onUndo={onUndo} />}
-      </Card>
     </ScreenScrollView>
   );
 }
 
+const COLUMN = { flexGrow: 1, flexShrink: 1, flexBasis: 300, maxWidth: 400 };
+
 const useStyles = createStyles((colors) => ({
-  summary: { alignItems: 'center', gap: 16 },
-  texts: { gap: 8, width: '100%', maxWidth: 400 },
+  // The actions move beside the summary where both fit, as in landscape.
+  layout: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 24,
+  },
+  summary: { ...COLUMN, alignItems: 'center', gap: 16 },
+  actions: { ...COLUMN, gap: 10 },
+  undoCard: { marginTop: 6 },
+  texts: { gap: 8, alignSelf: 'stretch', paddingHorizontal: 8 },
   centered: { textAlign: 'center' },
   badge: {
     flexDirection: 'row',

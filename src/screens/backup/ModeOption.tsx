@@ -64,7 +64,11 @@ export function ModeOption({ description, isSelected, onSelect }: ModeOptionProp
 }
 
 const useStyles = createStyles((colors) => ({
+  // The options sit side by side where two of this width fit.
   option: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 300,
     gap: 8,
     padding: 14,
     borderWidth: 2,

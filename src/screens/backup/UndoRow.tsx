@@ -9,8 +9,8 @@ import { formatDayAndTime } from './backupTexts';
 
 /** By the operation that set the snapshot's library aside. */
 const TEXTS = {
-  restore: { icon: Undo2, verb: 'Undo', inverseVerb: 'redo', event: 'Restored', successMessage: 'Restore undone' },
-  undo: { icon: Redo2, verb: 'Redo', inverseVerb: 'undo', event: 'Undone', successMessage: 'Restore redone' },
+  restore: { icon: Undo2, verb: 'Undo', inverseVerb: 'Redo', event: 'Restored', successMessage: 'Restore undone' },
+  undo: { icon: Redo2, verb: 'Redo', inverseVerb: 'Undo', event: 'Undone', successMessage: 'Restore redone' },
 };
 
 interface UndoRowProps {
@@ -43,7 +43,7 @@ export function UndoRow({ snapshot, disabled, onUndo }: UndoRowProps) {
           title={`${verb} the restore?`}
           message={
             `Your library goes back to how it was before the ${snapshot.operation}, with ${songs}. ` +
-            `Everything since is set aside: ${inverseVerb} brings it back, until you restore another file.`
+            `Your later changes are set aside, and ${inverseVerb} brings them back.`
           }
           actions={[{ title: `${verb} restore`, onPress: confirmUndo }]}
           onCancel={() => setIsConfirming(false)}

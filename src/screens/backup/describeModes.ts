@@ -31,17 +31,19 @@ function describeMerge({ songs, setlists }: RestorePreview['merge']): ModeDescri
 
 function describeReplace({ songs, setlists }: RestorePreview['replace']): ModeDescription {
   const { deletedCount, restoredCount } = setlists;
-  const lostSongs = `${formatCount(songs.lostCount, 'song')} here ${songs.lostCount === 1 ? 'is' : 'are'}`;
   return {
     title: 'Replace',
-    summary: 'Deletes everything here, then restores the backup.',
+    summary: 'Deletes every song and setlist on this device, then restores the backup.',
     figures: [
       { count: songs.deletedCount, label: 'deleted', isLoss: songs.deletedCount > 0 },
       { count: songs.restoredCount, label: 'restored' },
     ],
     setlistNote:
       deletedCount + restoredCount > 0 ? `Setlists: ${deletedCount} deleted, ${restoredCount} restored` : null,
-    warning: songs.lostCount > 0 ? `${lostSongs} newer than the backup or not in it.` : null,
+    warning:
+      songs.lostCount > 0
+        ? `You lose ${formatCount(songs.lostCount, 'song')} that the backup lacks or has an older copy of.`
+        : null,
   };
 }
 

@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { AMAZING_GRACE, SHENANDOAH } from '../fixtures/songs';
+import { openApp, pickFiles, tapControl, test } from '../support/browserApp';
+
+test('a downloaded backup brings the library back after a Replace, and the undo survives a reload', async ({
+  page,
+}) => {
+  await openApp(page, { path: '/backup', songs: [AMAZING_GRACE, SHENANDOAH] });
+  const [download] = await Promise.all([page.waitForEvent('download'), tapControl(page, 'Create backup')]);
+  const backupFile = { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+
+  const otherFile = { name: 'other.txt', bytes: readFileSync('tests/fixtures/backups/version-1-minimal.json') };
+  await pickFiles(page, 'Restore from a file', otherFile);
+  await tapControl(page, /^Replace:/, 'radio');
+  await tapControl(page, 'Replace my library');
+  await expect(page.getByRole('button', { name: 'Undo last restore' })).toBeVisible();
+
+  await pickFiles(page, 'Restore from a file', backupFile);
+  await tapControl(page, 'Merge into my library');
+  await expect(page.getByRole('heading', { name: '3 songs' })).toBeVisible();
+
+  await page.reload();
+  await tapControl(page, 'Undo last restore');
+  await tapControl(page, 'Undo restore');
+  await expect(page.getByRole('heading', { name: '1 song', exact: true })).toBeVisible();
+});
