@@ -9,13 +9,37 @@ function listNotes(symbol, notation) {
   return spellChord(parseChord(symbol), notation).notes.map(({ note }) => formatNote(note));
 }
 
-test.each(['', 'm', 'dim', 'aug', '5', 'sus2', 'sus4', '6', 'm6', '7', 'maj7', 'm7', 'mM7', 'm7b5', 'dim7', '7sus4', 'add9', '69', '9', 'm9', 'maj9', '7b9', '7#9', '7#11', 'm11', '13'])(
-  'the suffix "%s" has the notes that tonal gives on every root',
-  (suffix) => {
-    const expected = ROOTS.map((root) => TonalChord.getChord(suffix || 'M', root).notes);
-    expect(ROOTS.map((root) => listNotes(root + suffix))).toEqual(expected);
-  },
-);
+test.each([
+  '',
+  'm',
+  'dim',
+  'aug',
+  '5',
+  'sus2',
+  'sus4',
+  '6',
+  'm6',
+  '7',
+  'maj7',
+  'm7',
+  'mM7',
+  'm7b5',
+  'dim7',
+  '7sus4',
+  'add9',
+  '69',
+  '9',
+  'm9',
+  'maj9',
+  '7b9',
+  '7#9',
+  '7#11',
+  'm11',
+  '13',
+])('the suffix "%s" has the notes that tonal gives on every root', (suffix) => {
+  const expected = ROOTS.map((root) => TonalChord.getChord(suffix || 'M', root).notes);
+  expect(ROOTS.map((root) => listNotes(root + suffix))).toEqual(expected);
+});
 
 test.each([
   ['Emaj7', 'english', 'E G# B D#'],

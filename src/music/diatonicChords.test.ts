@@ -8,7 +8,9 @@ import { SCALE_TYPES, SCALES, spellScale } from './scale';
 
 /** Pairs each chord of every `type` scale with the notes that tonal stacks in thirds on the same degree. */
 function listChordsWithStackedThirds(type, format) {
-  const scales = ACCIDENTAL_PREFERENCES.flatMap((accidentals) => Array.from({ length: 12 }, (_, index) => spellScale(index, type, accidentals)));
+  const scales = ACCIDENTAL_PREFERENCES.flatMap((accidentals) =>
+    Array.from({ length: 12 }, (_, index) => spellScale(index, type, accidentals)),
+  );
   return scales.flatMap((scale) => {
     const scaleNotes = TonalScale.get(`${formatNote(scale.tonic)} ${SCALES[type].name.toLowerCase()}`).notes;
     return getDiatonicChords(scale, format).map(({ chord, degreeIndex }) => ({
@@ -45,9 +47,17 @@ test.each([
   ['D', 'dorian', 'triad', 'Dm Em F G Am B° C', 'i ii III IV v vi° VII'],
   ['A', 'melodicMinor', 'triad', 'Am Bm C+ D E F#° G#°', 'i ii III+ IV V vi° vii°'],
   ['C', 'major', 'seventh', 'Cmaj7 Dm7 Em7 Fmaj7 G7 Am7 Bm7b5', 'Imaj7 ii7 iii7 IVmaj7 V7 vi7 viiø7'],
-  ['A', 'harmonicMinor', 'seventh', 'Am(maj7) Bm7b5 Cmaj7#5 Dm7 E7 Fmaj7 G#°7', 'i(maj7) iiø7 III+maj7 iv7 V7 VImaj7 vii°7'],
+  [
+    'A',
+    'harmonicMinor',
+    'seventh',
+    'Am(maj7) Bm7b5 Cmaj7#5 Dm7 E7 Fmaj7 G#°7',
+    'i(maj7) iiø7 III+maj7 iv7 V7 VImaj7 vii°7',
+  ],
   ['C', 'major', 'sus4', 'Csus4 Dsus4 Esus4 Fsus4 Gsus4 Asus4 B°', 'Isus4 iisus4 iiisus4 IVsus4 Vsus4 visus4 vii°'],
 ])('%s %s as %s reads %s', (tonic, type, format, names, numerals) => {
   const chords = getDiatonicChords({ tonic: parseNote(tonic), type }, format);
-  expect(chords.map(({ chord, numeral }) => [formatChord(chord), numeral])).toEqual(names.split(' ').map((name, index) => [name, numerals.split(' ')[index]]));
+  expect(chords.map(({ chord, numeral }) => [formatChord(chord), numeral])).toEqual(
+    names.split(' ').map((name, index) => [name, numerals.split(' ')[index]]),
+  );
 });

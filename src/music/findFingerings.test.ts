@@ -9,7 +9,9 @@ const OPEN_STRINGS = { guitar: ['E2', 'A2', 'D3', 'G3', 'B3', 'E4'], ukulele: ['
 const CIRCLE_SUFFIXES = ['', 'm', 'dim', 'aug', 'sus2', 'sus4', '7', 'maj7', 'm7', 'mM7', 'm7b5', 'dim7', 'maj7#5'];
 
 function listFrets(symbol, instrument) {
-  return findFingerings(spellChord(parseChord(symbol)), instrument).map((fingering) => formatFingering(fingering, instrument));
+  return findFingerings(spellChord(parseChord(symbol)), instrument).map((fingering) =>
+    formatFingering(fingering, instrument),
+  );
 }
 
 /** The pitch classes that `frets` sound, lowest note first. */
@@ -41,20 +43,27 @@ describe.each(['guitar', 'ukulele'])('on a %s', (instrument) => {
     expect(ROOTS.filter((root) => listFrets(root + suffix, instrument).length === 0)).toEqual([]);
   });
 
-  test.each([...CIRCLE_SUFFIXES, '6', 'm6', 'add9', '7sus4'])('a fingering with the suffix "%s" sounds the notes of its chord, except perhaps the fifth', (suffix) => {
-    for (const root of ROOTS) {
-      const fifth = TonalNote.chroma(TonalNote.transpose(root, '5P'));
-      const expected = TonalChord.getChord(suffix || 'M', root).notes.map(TonalNote.chroma);
-      const optional = expected.length > 3 && expected.includes(fifth) ? [fifth] : [];
-      for (const frets of listFrets(root + suffix, instrument)) {
-        expect(new Set([...listSoundingChromas(frets, instrument), ...optional])).toEqual(new Set(expected));
+  test.each([...CIRCLE_SUFFIXES, '6', 'm6', 'add9', '7sus4'])(
+    'a fingering with the suffix "%s" sounds the notes of its chord, except perhaps the fifth',
+    (suffix) => {
+      for (const root of ROOTS) {
+        const fifth = TonalNote.chroma(TonalNote.transpose(root, '5P'));
+        const expected = TonalChord.getChord(suffix || 'M', root).notes.map(TonalNote.chroma);
+        const optional = expected.length > 3 && expected.includes(fifth) ? [fifth] : [];
+        for (const frets of listFrets(root + suffix, instrument)) {
+          expect(new Set([...listSoundingChromas(frets, instrument), ...optional])).toEqual(new Set(expected));
+        }
       }
-    }
-  });
+    },
+  );
 
   test('a fingering of a slash chord has its bass as the lowest note', () => {
     const wrongShapes = ROOTS.flatMap((root) =>
-      ROOTS.flatMap((bass) => listFrets(`${root}/${bass}`, instrument).filter((frets) => listSoundingChromas(frets, instrument)[0] !== TonalNote.chroma(bass))),
+      ROOTS.flatMap((bass) =>
+        listFrets(`${root}/${bass}`, instrument).filter(
+          (frets) => listSoundingChromas(frets, instrument)[0] !== TonalNote.chroma(bass),
+        ),
+      ),
     );
     expect(wrongShapes).toEqual([]);
   });
@@ -65,7 +74,9 @@ describe.each(['guitar', 'ukulele'])('on a %s', (instrument) => {
 });
 
 test('a guitar fingering has the root as its lowest note, so C never shows C/E', () => {
-  expect(new Set(listFrets('C', 'guitar').map((frets) => listSoundingChromas(frets, 'guitar')[0]))).toEqual(new Set([0]));
+  expect(new Set(listFrets('C', 'guitar').map((frets) => listSoundingChromas(frets, 'guitar')[0]))).toEqual(
+    new Set([0]),
+  );
 });
 
 test('a finger on several strings is one barre', () => {

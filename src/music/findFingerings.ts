@@ -49,10 +49,19 @@ function createChordMatcher(chord: SpelledChord, instrument: FrettedInstrument):
     (!lowestNote || hasLowestNote(fingering, lowestNote));
 }
 
+/** Shifts the finger numbers down until the index finger is in use. */
+function renumberFingers(fingering: Fingering): Fingering {
+  const lowestFinger = Math.min(...fingering.map(({ finger }) => finger).filter((finger) => finger > 0));
+  return fingering.map((string) =>
+    string.finger > 0 ? { ...string, finger: string.finger - lowestFinger + 1 } : string,
+  );
+}
+
 /** Mutes the strings of a guitar shape that are below `bass`, which turns a recorded C/G into C and G into G/B. */
 function muteStringsBelow(bass: Note, fingering: Fingering): Fingering {
   const bassIndex = fingering.findIndex(({ midi }) => toPitchClass(midi) === getPitchClass(bass));
-  return bassIndex < 0 ? [] : fingering.slice(bassIndex);
+  if (bassIndex < 0) return [];
+  return bassIndex === 0 ? fingering : renumberFingers(fingering.slice(bassIndex));
 }
 
 /** The database has few slash chords and no power chords, so a guitar also plays part of a recorded shape. */

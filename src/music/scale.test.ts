@@ -2,12 +2,22 @@ import { Key as TonalKey, Scale as TonalScale } from 'tonal';
 import { ACCIDENTAL_PREFERENCES, formatKey, getCircleIndex, requireKey, spellKey } from './key';
 import { getKeySignature, getSignatureNotes } from './keySignature';
 import { formatNote, getPitchClass } from './note';
-import { getScaleNotes, getScaleRelativeKey, getScaleSignature, getTonicKey, SCALE_TYPES, SCALES, spellScale } from './scale';
+import {
+  getScaleNotes,
+  getScaleRelativeKey,
+  getScaleSignature,
+  getTonicKey,
+  SCALE_TYPES,
+  SCALES,
+  spellScale,
+} from './scale';
 
 const CIRCLE_INDEXES = Array.from({ length: 12 }, (_, index) => index);
 
 function listScales(type) {
-  return ACCIDENTAL_PREFERENCES.flatMap((accidentals) => CIRCLE_INDEXES.map((index) => spellScale(index, type, accidentals)));
+  return ACCIDENTAL_PREFERENCES.flatMap((accidentals) =>
+    CIRCLE_INDEXES.map((index) => spellScale(index, type, accidentals)),
+  );
 }
 
 function listKeyNames(mode, accidentals) {
@@ -53,13 +63,16 @@ describe.each(SCALE_TYPES)('every %s scale', (type) => {
   });
 
   test('shares its signature with its relative key', () => {
-    for (const scale of listScales(type)) expect(getKeySignature(getScaleRelativeKey(scale))).toBe(getScaleSignature(scale));
+    for (const scale of listScales(type))
+      expect(getKeySignature(getScaleRelativeKey(scale))).toBe(getScaleSignature(scale));
   });
 
   test('has the altered notes of its mode in its signature', () => {
     const modeName = type.endsWith('Minor') ? 'minor' : type;
     for (const scale of listScales(type)) {
-      const alteredNotes = TonalScale.get(`${formatNote(scale.tonic)} ${modeName}`).notes.filter((note) => note.length > 1);
+      const alteredNotes = TonalScale.get(`${formatNote(scale.tonic)} ${modeName}`).notes.filter(
+        (note) => note.length > 1,
+      );
       expect(getSignatureNotes(getScaleSignature(scale)).map(formatNote).sort()).toEqual(alteredNotes.sort());
     }
   });
@@ -68,7 +81,10 @@ describe.each(SCALE_TYPES)('every %s scale', (type) => {
 test('every major key has the signature and relative minor that tonal gives', () => {
   for (const scale of listScales('major')) {
     const { alteration, minorRelative } = TonalKey.majorKey(formatNote(scale.tonic));
-    expect([getScaleSignature(scale), formatKey(getScaleRelativeKey(scale))]).toEqual([alteration, `${minorRelative}m`]);
+    expect([getScaleSignature(scale), formatKey(getScaleRelativeKey(scale))]).toEqual([
+      alteration,
+      `${minorRelative}m`,
+    ]);
   }
 });
 

@@ -33,15 +33,24 @@ test('the header describes 16-bit mono PCM of the requested duration', () => {
 });
 
 test('each chord sounds its own notes in its own time', () => {
-  const voicings = [[60, 64, 67], [62, 65, 69], [60, 64, 67]];
+  const voicings = [
+    [60, 64, 67],
+    [62, 65, 69],
+    [60, 64, 67],
+  ];
   const samples = getSamples(synthesizeChords(voicings, 1000));
-  const audibleNotes = voicings.map((_, index) => listAudibleNotes(samples.subarray(index * SAMPLE_RATE_HZ, (index + 1) * SAMPLE_RATE_HZ)));
+  const audibleNotes = voicings.map((_, index) =>
+    listAudibleNotes(samples.subarray(index * SAMPLE_RATE_HZ, (index + 1) * SAMPLE_RATE_HZ)),
+  );
   expect(audibleNotes).toEqual(voicings);
 });
 
 test('a dense chord has no discontinuity from overflow', () => {
   const samples = getSamples(synthesizeChords([[40, 47, 52, 56, 59, 64, 64]], 1000));
-  const largestStep = samples.reduce((largest, sample, index) => Math.max(largest, Math.abs(sample - (samples[index - 1] ?? 0))), 0);
+  const largestStep = samples.reduce(
+    (largest, sample, index) => Math.max(largest, Math.abs(sample - (samples[index - 1] ?? 0))),
+    0,
+  );
   expect(largestStep).toBeLessThan(8000);
 });
 

@@ -1,8 +1,12 @@
 import { openApp, tapControl, test } from '../support/browserApp';
 import { captureScene } from './captureScene';
 
+/** Keeps the control `name` at the top of the page while captureScene changes the device. */
 function scrollToControl(page, name) {
-  return page.getByRole('button', { name }).evaluate((control) => control.scrollIntoView({ block: 'start' }));
+  return page.getByRole('button', { name }).evaluate((control) => {
+    globalThis.onresize = () => setTimeout(() => control.scrollIntoView({ block: 'start' }), 200);
+    globalThis.onresize();
+  });
 }
 
 test('circle major', async ({ page }) => {
@@ -20,6 +24,9 @@ test('circle progression', async ({ page }) => {
   await tapControl(page, /^Progression in/);
   await scrollToControl(page, /^Progression in/);
   await captureScene(page, 'circle-progression');
+  await page.evaluate(() => (globalThis.onresize = null));
+  await page.getByRole('slider').evaluate((wheel) => wheel.scrollIntoView({ block: 'end' }));
+  await captureScene(page, 'circle-progression-bar');
 });
 
 test('circle longest names', async ({ page }) => {
@@ -41,4 +48,11 @@ test('circle mode', async ({ page }) => {
   await tapControl(page, /^Change scale/);
   await tapControl(page, 'Bb Mixolydian', 'radio');
   await captureScene(page, 'circle-mode');
+});
+
+test('chord detail from a sheet', async ({ page }) => {
+  const song = { id: 'jazz', title: 'Study', originalKey: 'Eb', sheet: '[Bb13(b9,#11)/Ab]Slowly now and [Eb/G]home' };
+  await openApp(page, { path: '/song/jazz', songs: [song] });
+  await page.getByText('Bb13(b9,#11)/Ab').tap();
+  await captureScene(page, 'chord-detail-without-fingering');
 });

@@ -71,4 +71,4 @@ export function ChordDetailSheet({ chord: openedChord, notation, onClose }: Chor
   );
 }
 
-const styles = StyleSheet.create({ playButton: { marginRight: SCREEN_MARGIN, marginBottom: 8 } });
+const styles = StyleSheet.create({ playButton: { marginRight: SCREEN_MARGIN } });

@@ -41,7 +41,7 @@ export function ChordNoteList({ chord, notation }: { chord: SpelledChord; notati
 }
 
 const useStyles = createStyles((colors) => ({
-  list: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  list: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 8 },
   entry: {
     flexGrow: 1,
     minWidth: 36,

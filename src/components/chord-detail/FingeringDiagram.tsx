@@ -10,11 +10,11 @@ import { FONTS } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 /** In viewBox units, which are points at the default width. */
-const WIDTH = 108;
+const WIDTH = 112;
 const HEIGHT = 118;
 const GRID_TOP = 22;
 const GRID_HEIGHT = 88;
-const GRID_CENTER = 58;
+const GRID_CENTER = 62;
 const STRING_SPACINGS = { guitar: 15, ukulele: 20 };
 const FINGER_RADIUS = 7;
 const MARKER_Y = 11;
@@ -70,7 +70,7 @@ export function FingeringDiagram({ fingering, instrument, width = WIDTH }: Finge
       ) : (
         <SvgText
           {...font}
-          x={left - FINGER_RADIUS - 1.5}
+          x={left - FINGER_RADIUS - 3}
           y={getFretY(firstFret) + BASELINE_OFFSET}
           textAnchor="end"
           fill={colors.text}

@@ -86,7 +86,7 @@ const useStyles = createStyles((colors) => ({
   tile: {
     height: TILE_HEIGHT,
     justifyContent: 'center',
-    paddingLeft: 6,
+    paddingLeft: 2,
     paddingRight: 10,
     borderRadius: RADII.control,
     backgroundColor: colors.background,

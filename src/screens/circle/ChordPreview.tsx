@@ -22,7 +22,7 @@ import { PANEL_PADDING } from './PanelSection';
 import { TermRow } from './TermRow';
 
 const DIAGRAM_WIDTH = 72;
-const ROW_HEIGHT = 84;
+const ROW_HEIGHT = 80;
 const ROW_GAP = 8;
 const TILE_WIDTH = DIAGRAM_WIDTH + 12;
 const NUMERALS_EXPLANATION =

@@ -10,11 +10,17 @@ import { SCALES } from '../../music/scale';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { getCircleLayout } from './circleLayout';
 import { CirclePanel } from './CirclePanel';
+import { ProgressionBar } from './progression/ProgressionBar';
+import { useProgressionPlayback } from './progression/useProgressionPlayback';
 import { ScaleSheet } from './ScaleSheet';
+import { useCircleChords } from './useCircleChords';
 import { useLinkedKey } from './useLinkedKey';
 import { useScaleSelection } from './useScaleSelection';
 import { Wheel } from './wheel/Wheel';
 
+/** The progression's bar shows until this much of the wheel has scrolled away. */
+const MAX_HIDDEN_WHEEL_RATIO = 0.3;
+const SCROLL_EVENT_INTERVAL_MS = 16;
 const MODE_OPTIONS: Option<Mode>[] = [
   { value: 'major', title: 'Major' },
   { value: 'minor', title: 'Minor' },
@@ -28,41 +34,63 @@ function useCircleLayout() {
 }
 
 export function CircleScreen() {
-  const { isSideBySide, wheelSize, panelWidth } = useCircleLayout();
+  const { isSideBySide, hasHeaderInPanel, wheelSize, panelWidth } = useCircleLayout();
   const selection = useScaleSelection();
   // The wheel's labels follow a fast drag first; the panel may skip keys.
-  const panelScale = useDeferredValue(selection.scale);
+  const chords = useCircleChords(useDeferredValue(selection.scale));
+  const playback = useProgressionPlayback(chords.progressionChords);
   const [isScaleSheetOpen, setIsScaleSheetOpen] = useState(false);
   const openScaleSheet = useCallback(() => setIsScaleSheetOpen(true), []);
+  const [isScrolledToWheel, setIsScrolledToWheel] = useState(true);
   const scrollView = useRef<ScrollViewInstance>(null);
   useLinkedKey((key) => {
     selection.selectKey(key);
     scrollView.current?.scrollTo({ y: 0, animated: false });
   });
 
+  const header = (
+    <TabHeader title="Circle">
+      <SegmentedControl
+        label="Mode"
+        options={MODE_OPTIONS}
+        value={SCALES[selection.scale.type].mode}
+        onChange={selection.selectMode}
+        style={styles.modeControl}
+      />
+    </TabHeader>
+  );
   const wheel = <Wheel size={wheelSize} selection={selection} onPressHub={openScaleSheet} />;
   return (
     <Screen isWide>
+      {!hasHeaderInPanel && header}
       <View style={styles.columns}>
         {isSideBySide && <View style={styles.wheelColumn}>{wheel}</View>}
-        <View style={{ width: panelWidth + 2 * SCREEN_MARGIN }}>
-          <TabHeader title="Circle">
-            <SegmentedControl
-              label="Mode"
-              options={MODE_OPTIONS}
-              value={SCALES[selection.scale.type].mode}
-              onChange={selection.selectMode}
-            />
-          </TabHeader>
-          <ScrollView ref={scrollView} contentContainerStyle={styles.scrollContent}>
+        <View style={isSideBySide ? { width: panelWidth + 2 * SCREEN_MARGIN } : styles.singleColumn}>
+          {hasHeaderInPanel && header}
+          <ScrollView
+            ref={scrollView}
+            onScroll={({ nativeEvent }) =>
+              setIsScrolledToWheel(nativeEvent.contentOffset.y < wheelSize * MAX_HIDDEN_WHEEL_RATIO)
+            }
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+            contentContainerStyle={styles.scrollContent}
+          >
             {!isSideBySide && wheel}
             <CirclePanel
-              scale={panelScale}
+              chords={chords}
+              playback={playback}
               width={panelWidth}
               onSelectKey={selection.selectKey}
               onOpenScales={openScaleSheet}
             />
           </ScrollView>
+          {!isSideBySide && isScrolledToWheel && chords.progressionChords.length > 0 && (
+            <ProgressionBar
+              chords={chords.progressionChords}
+              playback={playback}
+              onEdit={() => scrollView.current?.scrollToEnd()}
+            />
+          )}
         </View>
       </View>
       {isScaleSheetOpen && <ScaleSheet selection={selection} onClose={() => setIsScaleSheetOpen(false)} />}
@@ -71,7 +99,9 @@ export function CircleScreen() {
 }
 
 const styles = StyleSheet.create({
+  modeControl: { minWidth: 152 },
   columns: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
   wheelColumn: { justifyContent: 'center', paddingLeft: SCREEN_MARGIN },
+  singleColumn: { flex: 1 },
   scrollContent: { gap: 12, paddingBottom: SCREEN_MARGIN },
 });

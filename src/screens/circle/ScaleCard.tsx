@@ -3,9 +3,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { getCircleIndex } from '../../music/key';
-import { formatSignatureCount, getSignatureNotes } from '../../music/keySignature';
-import { formatNote, type Note } from '../../music/note';
-import { formatScale, getScaleNotes, getScaleSignature, getTonicKey, spellScale, type Scale } from '../../music/scale';
+import { formatSignatureCount, getSignatureNotes, type KeySignature } from '../../music/keySignature';
+import { formatNote } from '../../music/note';
+import { formatScale, getScaleSignature, getTonicKey, spellScale, type Scale } from '../../music/scale';
 import { describeNote } from '../../music/speech';
 import { PanelSection } from './PanelSection';
 import { Staff } from './staff/Staff';
@@ -21,13 +21,13 @@ function findEnharmonicScale(scale: Scale): Scale | undefined {
   return spellings.find(({ tonic }) => tonic.letter !== scale.tonic.letter);
 }
 
-function listSignature(
-  signature: number,
-  formatNoteName: (note: Note) => string,
-  separators: { count: string; note: string },
-): string {
-  const notes = getSignatureNotes(signature).map(formatNoteName).join(separators.note);
-  return signature === 0 ? formatSignatureCount(signature) : formatSignatureCount(signature) + separators.count + notes;
+function formatSignature(signature: KeySignature): string {
+  const notes = getSignatureNotes(signature).map(formatNote).join(' ');
+  return [formatSignatureCount(signature), notes].filter(Boolean).join(' · ');
+}
+
+function describeSignature(signature: KeySignature): string {
+  return [formatSignatureCount(signature), ...getSignatureNotes(signature).map(describeNote)].join(', ');
 }
 
 interface ScaleCardProps {
@@ -36,34 +36,22 @@ interface ScaleCardProps {
   onSelectScale: (scale: Scale) => void;
 }
 
-/** The notes and the key signature of `scale`, as text and on a staff. */
+/** The notes and the key signature of `scale`, both drawn on a staff. */
 export function ScaleCard({ scale, onOpenScales, onSelectScale }: ScaleCardProps) {
-  const notes = getScaleNotes(scale);
   const signature = getScaleSignature(scale);
   const enharmonicScale = findEnharmonicScale(scale);
   return (
     <Card>
       <PanelSection>
         <TermRow
-          term={`${formatScale(scale)} scale`}
-          value={notes.map(formatNote).join(' ')}
-          label={`Scale: ${notes.map(describeNote).join(', ')}`}
+          term="Scale"
+          value={formatScale(scale)}
+          label={`Scale: ${formatScale(scale, describeNote)}`}
           explanation={SCALE_EXPLANATION}
-        >
-          <Button title="Scales" variant="secondary" shape="pill" trailingIcon={ChevronDown} onPress={onOpenScales} />
-        </TermRow>
-        <Staff scale={scale} />
-      </PanelSection>
-      <PanelSection>
-        <TermRow
-          term="Key signature"
-          value={listSignature(signature, formatNote, { count: ' · ', note: ' ' })}
-          label={`Key signature: ${listSignature(signature, describeNote, { count: ', ', note: ', ' })}`}
-          explanation={SIGNATURE_EXPLANATION}
         >
           {enharmonicScale && (
             <Button
-              title={`Spell as ${formatNote(enharmonicScale.tonic)}`}
+              title={formatNote(enharmonicScale.tonic)}
               label={`Spell as ${formatScale(enharmonicScale, describeNote)}`}
               variant="secondary"
               shape="pill"
@@ -71,7 +59,17 @@ export function ScaleCard({ scale, onOpenScales, onSelectScale }: ScaleCardProps
               onPress={() => onSelectScale(enharmonicScale)}
             />
           )}
+          <Button title="Scales" variant="secondary" shape="pill" trailingIcon={ChevronDown} onPress={onOpenScales} />
         </TermRow>
+        <Staff scale={scale} />
+      </PanelSection>
+      <PanelSection>
+        <TermRow
+          term="Key signature"
+          value={formatSignature(signature)}
+          label={`Key signature: ${describeSignature(signature)}`}
+          explanation={SIGNATURE_EXPLANATION}
+        />
       </PanelSection>
     </Card>
   );

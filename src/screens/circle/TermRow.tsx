@@ -14,7 +14,7 @@ interface TermRowProps {
   label: string;
   /** One plain sentence, shown after a tap on the term. */
   explanation: string;
-  /** A control at the end of the row. */
+  /** Controls at the end of the row. */
   children?: ReactNode;
 }
 
@@ -46,7 +46,7 @@ export function TermRow({ term, value, label, explanation, children }: TermRowPr
           </View>
           <Text variant="subheading">{value}</Text>
         </Touchable>
-        {children}
+        <View style={styles.controls}>{children}</View>
       </View>
       {isExplained && (
         <View style={styles.explanation}>
@@ -61,6 +61,7 @@ const useStyles = createStyles((colors) => ({
   section: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   fact: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingLeft: 4 },
+  controls: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: 4 },
   term: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   termText: { flexShrink: 1 },
   explanation: { padding: 12, borderRadius: RADII.control, backgroundColor: colors.accentSoft },

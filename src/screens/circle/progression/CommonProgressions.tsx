@@ -34,5 +34,5 @@ export function CommonProgressions({
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  button: { flexGrow: 1, paddingHorizontal: 12 },
+  button: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 8 },
 });

@@ -36,7 +36,7 @@ export function ProgressionCard({ scale, scaleChords, chords, playback, width, o
   const openDraft = useOpenDraft();
   const isEmpty = chords.length === 0;
   const isFull = chords.length >= MAX_PROGRESSION_LENGTH;
-  const isPlaying = playback.playingIndex !== null;
+  const { playingIndex, isPlaying, togglePlayback } = playback;
   const addChord = (degreeIndex: number) =>
     onChange((current) => [...current, degreeIndex].slice(0, MAX_PROGRESSION_LENGTH));
   const removeChord = (removedIndex: number) =>
@@ -87,7 +87,7 @@ export function ProgressionCard({ scale, scaleChords, chords, playback, width, o
             chords={chords}
             cardWidth={width}
             columnCounts={PROGRESSION_COLUMN_COUNTS}
-            activeIndex={playback.playingIndex}
+            activeIndex={playingIndex}
             isTinted
             getLabel={(description, index) => `Remove ${description}, at position ${index + 1}`}
             onPress={removeChord}
@@ -98,7 +98,7 @@ export function ProgressionCard({ scale, scaleChords, chords, playback, width, o
               label={isPlaying ? 'Stop progression' : 'Play progression'}
               icon={isPlaying ? Square : Play}
               shape="pill"
-              onPress={isPlaying ? playback.stop : () => void playback.start()}
+              onPress={togglePlayback}
               style={styles.action}
             />
             <Button

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { usePlayChords } from '../../../components/chord-detail/usePlayChords';
 import { spellChord } from '../../../music/chordNotes';
 import type { DiatonicChord } from '../../../music/diatonicChords';
@@ -31,7 +31,7 @@ export function useProgressionPlayback(chords: DiatonicChord[]) {
   useEffect(() => stop, [chords, stop]);
   useFocusEffect(useCallback(() => stop, [stop]));
 
-  async function start() {
+  const start = useCallback(async () => {
     const timers: ReturnType<typeof setTimeout>[] = [];
     activeTimers.current = timers;
     setPlayingIndex(0);
@@ -41,7 +41,10 @@ export function useProgressionPlayback(chords: DiatonicChord[]) {
     if (!hasStarted) return stop();
     chords.forEach((_, index) => timers.push(setTimeout(() => setPlayingIndex(index), index * CHORD_DURATION_MS)));
     timers.push(setTimeout(stop, chords.length * CHORD_DURATION_MS + OUTPUT_LATENCY_MS));
-  }
+  }, [chords, playChords, stop]);
 
-  return { playingIndex, start, stop };
+  return useMemo(() => {
+    const isPlaying = playingIndex !== null;
+    return { playingIndex, isPlaying, stop, togglePlayback: isPlaying ? stop : () => void start() };
+  }, [playingIndex, start, stop]);
 }

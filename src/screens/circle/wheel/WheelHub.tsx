@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -14,7 +14,7 @@ const BOX_WIDTH = 1.7 * HUB_RADIUS;
 const BOX_HEIGHT = 1.05 * HUB_RADIUS;
 const KEY_FONT_SIZE = 0.125;
 const LONG_NAME_FONT_SIZE = 0.095;
-const CAPTION_FONT_SIZE = 0.07;
+const CAPTION_FONT_SIZE = 0.076;
 const ICON_SIZE = 0.09;
 const LINE_HEIGHT_EM = 1.22;
 /** More notes than this do not fit beside their count. */
@@ -47,7 +47,9 @@ export function WheelHub({ scale, radius, onPress }: { scale: Scale; radius: num
       <Text color="textMuted" allowFontScaling={false} style={getTextStyle(CAPTION_FONT_SIZE)}>
         {formatSignatureCaption(getScaleSignature(scale))}
       </Text>
-      <Icon icon={ChevronDown} size={ICON_SIZE * radius} color="textMuted" />
+      <View>
+        <Icon icon={ChevronDown} size={ICON_SIZE * radius} color="textMuted" />
+      </View>
     </Touchable>
   );
 }

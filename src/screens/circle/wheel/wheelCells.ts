@@ -1,7 +1,7 @@
 import { formatChord } from '../../../music/chord';
 import { getDiatonicChords } from '../../../music/diatonicChords';
 import { formatKey, getCircleIndex, type AccidentalPreference, type Mode } from '../../../music/key';
-import { getTonicKey, spellScale, type Scale } from '../../../music/scale';
+import { getScaleRelativeKey, getTonicKey, spellScale, type Scale } from '../../../music/scale';
 import { STEP_COUNT } from './wheelGeometry';
 
 export interface WheelCell {
@@ -33,7 +33,13 @@ function listChordCells(scale: Scale): WheelCell[] {
 
 /** The 24 cells. Those of `scale`'s chords take its spelling, so B reads Cb in Gb major. */
 export function getWheelCells(scale: Scale, accidentals: AccidentalPreference): WheelCell[] {
-  const chordCells = listChordCells(scale);
+  const relativeKey = getScaleRelativeKey(scale);
+  // Harmonic and melodic minor leave some of the signature's chords unused. Those keep its spelling inside the frame.
+  const signatureCells = listChordCells({ tonic: relativeKey.tonic, type: relativeKey.mode });
+  const chordCells = [
+    ...listChordCells(scale),
+    ...signatureCells.map((cell) => ({ ...cell, numeral: null, isTonic: false })),
+  ];
   return [...listKeyCells('major', accidentals), ...listKeyCells('minor', accidentals)].map(
     (cell) =>
       chordCells.find(({ circleIndex, ring }) => circleIndex === cell.circleIndex && ring === cell.ring) ?? cell,
