@@ -143,7 +143,7 @@ describe('key and capo of an entry', () => {
   test('survive a restart', async () => {
     const app = await setKeyAndCapo();
     await app.restart('/setlist/sunday');
-    const name = '1. Amazing Grace, John Newton, key of A major, capo 2 with G major shapes';
+    const name = '1. Amazing Grace, John Newton, key of A major, Capo 2, G major shapes';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 

@@ -38,9 +38,9 @@ export function createTemporaryDatabasePath() {
 
 /**
  * Writes a library through the app's own store. A song has any Song fields, an `id`, and `sheet` or `lines`;
- * the first one is the newest. A setlist is `{ id, name, songIds }`.
+ * the first one is the newest. A setlist is `{ id, name, songIds }`. `sql` runs last, to damage the result.
  */
-export async function seedLibrary(databasePath, { songs = [], setlists = [], settings = {} }) {
+export async function seedLibrary(databasePath, { songs = [], setlists = [], settings = {}, sql = '' }) {
   const queuedIds = [];
   let idCount = 0;
   const { store } = await openStore({
@@ -60,5 +60,6 @@ export async function seedLibrary(databasePath, { songs = [], setlists = [], set
     const setlist = await createSetlist(store, name);
     for (const songId of songIds) await addSongToSetlist(store, setlist.id, songId);
   }
+  await store.read((database) => database.execute(sql));
   await store.close();
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { AccidentalPreference } from '../../music/key';
-import { formatKeyInNotation } from '../../music/notation';
 import { describeKey } from '../../music/speech';
-import { getShapeKey, getSoundingKey } from '../../song/keySetting';
+import { getSoundingKey } from '../../song/keySetting';
 import type { SongSummary } from '../../song/song';
+import { describeCapo, formatCapo } from '../key-sheet/keyTexts';
 import { KeyBadge } from '../KeyBadge';
 import { SummaryRow } from '../SummaryRow';
 import { Text } from '../Text';
@@ -16,7 +16,7 @@ interface SongRowProps {
 
 /** The screen reader's text for a SongRow. */
 export function describeSong(song: SongRowProps['song'], accidentals: AccidentalPreference): string {
-  const capo = song.capo > 0 && `capo ${song.capo} with ${describeKey(getShapeKey(song, accidentals))} shapes`;
+  const capo = song.capo > 0 && describeCapo(song, accidentals);
   const key = `key of ${describeKey(getSoundingKey(song, accidentals))}`;
   return [song.title, song.artist, key, capo, song.matchingLine].filter(Boolean).join(', ');
 }
@@ -32,7 +32,7 @@ export function SongRow({ song, accidentals, trailing }: SongRowProps) {
     >
       {song.capo > 0 && (
         <Text variant="captionStrong" color="textMuted">
-          {`Capo ${song.capo} · ${formatKeyInNotation(getShapeKey(song, accidentals), song.notation)} shapes`}
+          {formatCapo(song, accidentals)}
         </Text>
       )}
       {song.matchingLine ? (
