@@ -22,3 +22,8 @@ html {
 .__expo_fast_refresh {
   display: none !important;
 }
+
+/* Gesture Handler gives a gesture's view `touch-action: none`, which would keep a list of such rows from scrolling. */
+[data-testid='swipeable-row'] {
+  touch-action: pan-y !important;
+}

@@ -56,38 +56,36 @@ function SheetPanel({ title, action, children, onClose, hasRows = false }: Botto
   });
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.frame, { paddingTop: insets.top + SCREEN_MARGIN }]}
-    >
-      <Animated.View
-        entering={SlideInDown.duration(MODAL_ANIMATION_MS)}
-        exiting={SlideOutDown.duration(MODAL_ANIMATION_MS)}
-        style={styles.slider}
-      >
-        <Animated.View role="dialog" aria-label={title} style={[styles.panel, dragStyle]}>
-          <GestureDetector gesture={drag}>
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <View style={styles.titleRow}>
-                <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-                  {title}
-                </Text>
-                {action}
+    <View style={[styles.frame, { paddingTop: insets.top + SCREEN_MARGIN }]}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.slider}>
+        <Animated.View
+          entering={SlideInDown.duration(MODAL_ANIMATION_MS)}
+          exiting={SlideOutDown.duration(MODAL_ANIMATION_MS)}
+          style={styles.slider}
+        >
+          <Animated.View role="dialog" aria-label={title} style={[styles.panel, dragStyle]}>
+            <GestureDetector gesture={drag}>
+              <View style={styles.header}>
+                <View style={styles.handle} />
+                <View style={styles.titleRow}>
+                  <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </Text>
+                  {action}
+                </View>
               </View>
-            </View>
-          </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[!hasRows && styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
-          >
-            {children}
-          </ScrollView>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={[!hasRows && styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
+            >
+              {children}
+            </ScrollView>
+          </Animated.View>
         </Animated.View>
-      </Animated.View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -55,8 +55,8 @@ export function SwipeableRow({ label, onDelete, onPress, testID, children }: Swi
   }
 
   return (
-    <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false}>
+    <GestureDetector gesture={swipe}>
+      <View testID="swipeable-row" collapsable={false}>
         {isDeleteRevealed && (
           <Touchable label="Delete" onPress={requestDeletion} style={styles.action}>
             <Icon icon={Trash} size={20} color="onDanger" />

@@ -7,7 +7,7 @@ const getRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${
 
 test('acceptance check 12: a swiped and deleted song is gone after a reload', async ({ page }) => {
   await openApp(page, { songs: [AMAZING_GRACE, SHENANDOAH] });
-  await dragBy(getRow(page, 'Amazing Grace'), { x: -140 });
+  await dragBy(getRow(page, 'Amazing Grace'), { x: -140, restMs: 300 });
   await tapControl(page, 'Delete');
   await tapControl(page, 'Delete song');
   await expect(page.getByText('Amazing Grace')).toBeHidden();

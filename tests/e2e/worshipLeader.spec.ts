@@ -36,7 +36,7 @@ async function prepareSet(page) {
   }
   await tapControl(page, 'Done');
   await page.getByTestId('drag-handle-4').hover();
-  await dragBy(page.getByTestId('drag-handle-4'), { y: -228, holdMs: 500 });
+  await dragBy(page.getByTestId('drag-handle-4'), { y: -228, holdMs: 500, restMs: 300 });
   await expect(page.getByRole('button', { name: /^2\. Shenandoah/ })).toBeVisible();
 }
 

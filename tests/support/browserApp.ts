@@ -46,25 +46,29 @@ export async function pickFiles(page, name, ...files) {
   await chooser.setFiles(files.map((file) => ({ name: file.name, mimeType: '', buffer: Buffer.from(file.bytes) })));
 }
 
-/** Sends real touch events. Each frame lists the `{ x, y }` of every finger. `holdMs` precedes the first move. */
-export async function performTouch(page, frames, { holdMs = 0 } = {}) {
+/**
+ * Sends real touch events. Each frame lists the `{ x, y }` of every finger. `holdMs` precedes the first move.
+ * `restMs` follows the last one and prevents a fling, which would make Chromium discard the next tap.
+ */
+export async function performTouch(page, frames, { holdMs = 0, restMs = 0 } = {}) {
   const session = await page.context().newCDPSession(page);
   for (const [index, fingers] of frames.entries()) {
     const touchPoints = fingers.map((point, id) => ({ ...point, id }));
     await session.send('Input.dispatchTouchEvent', { type: index === 0 ? 'touchStart' : 'touchMove', touchPoints });
     await page.waitForTimeout(TOUCH_FRAME_MS + (index === 0 ? holdMs : 0));
   }
+  await page.waitForTimeout(restMs);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }
 
 /** Drags one finger from the center of `locator` by `x` and `y` points. */
-export async function dragBy(locator, { x = 0, y = 0, holdMs = 0 }) {
+export async function dragBy(locator, { x = 0, y = 0, ...timing }) {
   const stepCount = 16;
   await locator.waitFor();
   const box = await locator.boundingBox();
   const frames = Array.from({ length: stepCount + 1 }, (_, step) => [
     { x: box.x + box.width / 2 + (x * step) / stepCount, y: box.y + box.height / 2 + (y * step) / stepCount },
   ]);
-  await performTouch(locator.page(), frames, { holdMs });
+  await performTouch(locator.page(), frames, timing);
 }

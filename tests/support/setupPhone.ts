@@ -1,5 +1,5 @@
 // The router's testing library mocks Reanimated with a version that lacks what the gestures need.
-require('expo-router/testing-library');
+jest.requireActual('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
 
-jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
