@@ -35,7 +35,8 @@ const ENVIRONMENT_PATTERN = /^(start|end)_of_(\w+)$/;
 /** Environments that hold source code for another program. */
 const DELEGATED_ENVIRONMENTS = ['abc', 'ly', 'svg', 'grille', 'strum'];
 const UNNAMED_ENVIRONMENTS = ['verse', 'part', 'tab', 'grid', 'textblock', ...DELEGATED_ENVIRONMENTS];
-const CONTINUED_LINE_PATTERN = /[^\\]\\$/;
+/** Keeps a file of continued lines from becoming one line. */
+const MAX_CONTINUED_LINE_LENGTH = 1000;
 
 function createSourceSong(): SourceSong {
   return { fields: {}, subtitles: [], declaredNotation: null, lines: [], environment: '', transposeSteps: 0 };
@@ -83,13 +84,17 @@ function applyDirective(song: SourceSong, { name, value }: Directive): void {
   }
 }
 
+function isContinued(text: string): boolean {
+  return text.endsWith('\\') && !text.endsWith('\\\\') && text.length <= MAX_CONTINUED_LINE_LENGTH;
+}
+
 function addText(song: SourceSong, text: string): void {
   const { environment } = song;
   const previousLine = song.lines.at(-1);
   if (environment === 'tab' || environment === 'grid') addLine(song, environment, text);
   else if (environment === 'textblock') addLine(song, 'comment', text.trim());
   else if (DELEGATED_ENVIRONMENTS.includes(environment)) return;
-  else if (previousLine?.role === 'text' && CONTINUED_LINE_PATTERN.test(previousLine.text.slice(-2))) {
+  else if (previousLine?.role === 'text' && isContinued(previousLine.text)) {
     previousLine.text = previousLine.text.slice(0, -1) + text.trimStart();
   } else addLine(song, 'text', text);
 }

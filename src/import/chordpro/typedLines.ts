@@ -96,7 +96,7 @@ function readMarkedLine({ role, text }: SourceLine, context: SongContext): Line[
     case 'tab':
       return [text.trim() === '' ? STANZA_BREAK : createTextLine('tab', text.trimEnd())];
     case 'grid':
-      return [parseBracketLine(text.trim().replace(/[^\s[\]]+(?![^\s[]*\])/g, '[$&]'), context.syntax)];
+      return [parseBracketLine(text.trim().replace(/\[?([^\s[\]]+)\]?/g, '[$1]'), context.syntax)];
     case 'text':
       return readBracketedText(text, context);
   }
