@@ -13,6 +13,8 @@ export interface BracketSyntax {
 
 /** An escape sequence, which is skipped, or a pair of brackets. */
 const BRACKET_PATTERN = /\\.|\[([^[\]\\]*(?:\\.[^[\]\\]*)*)\]/g;
+/** A quick test that most lyrics pass. */
+const TWO_WORDS_PATTERN = /[a-z]{2},? [A-Za-z]/;
 const WORD_PATTERN = /\S+/g;
 
 /** A token's column is where it stands once the brackets are removed. */
@@ -52,6 +54,9 @@ export function parseBracketLine(sourceText: string, syntax: BracketSyntax): Lin
     index = match.index + match[0].length;
   }
   text += unescapeText(sourceText.slice(index));
-  const isChordLine = chords.length > 0 && text.split(' ').every((word) => word === '' || syntax.isChordRowWord(word));
+  const isChordLine =
+    chords.length > 0 &&
+    !TWO_WORDS_PATTERN.test(text) &&
+    text.split(' ').every((word) => word === '' || syntax.isChordRowWord(word));
   return isChordLine ? createChordLine(text, chords, syntax.minTokenGap) : createChordLyricLine(text.trimEnd(), chords);
 }

@@ -8,10 +8,11 @@ import type { ImportedSong } from '../importResult';
 import { removeRedundantBreaks } from '../lines/assembleLines';
 import { createChordReader } from '../lines/chordReader';
 import { createImportedSong } from '../lines/createImportedSong';
-import { detectDialect } from '../lines/detectDialect';
+
 import { parseMetadataRow } from '../lines/metadata';
 import { expandChorusRecalls, MAX_RECALLED_LINE_COUNT, removeRepeatedLabels, type RecallBudget } from './choruses';
 import { readExportedLines } from './exportedLines';
+import { detectSongDialect } from './songDialect';
 import { readSourceSongs, type SourceLine, type SourceSong } from './sourceSong';
 import { releaseChordBlocks } from './tabBlocks';
 import { readTypedLines, type TypedLine } from './typedLines';
@@ -52,7 +53,7 @@ function applyTransposition(content: SongContent, typedLines: TypedLine[]): Song
 
 function importTypedSong(sourceSong: SourceSong, sourceFileName: string, budget: RecallBudget): ImportedSong {
   const source = placeSubtitles(sourceSong);
-  const dialect = detectDialect(source.lines.map(({ text }) => text));
+  const dialect = detectSongDialect(source.lines.map(({ text }) => text));
   const reader = createChordReader(dialect);
   const { fields, typedLines } = readTypedLines(releaseChordBlocks(source.lines, reader), source.fields, reader);
   const expandedLines = expandChorusRecalls(removeRepeatedLabels(typedLines), budget);

@@ -1,16 +1,14 @@
 import { unescapeText } from '../../export/chordProSyntax';
-import { createTextLine, type Line } from '../../song/line';
+import { createTextLine, isStanzaBreak, type Line } from '../../song/line';
 import { assembleLines } from '../lines/assembleLines';
 import type { ChordReader } from '../lines/chordReader';
 import { classifyRows } from '../lines/classifyRows';
-import { extractHeader } from '../lines/header';
 import { parseMetadataRow, type SongFields } from '../lines/metadata';
-import { refineRoles } from '../lines/refineRoles';
 import { parseLabelPrefix, parseSectionLabel } from '../lines/sectionLabel';
-import { createRows } from '../text/createRows';
-import { parseBracketLine, type BracketSyntax } from './bracketLine';
+import { parseBracketLine } from './bracketLine';
+import { readPlainRows } from './plainRows';
 import type { SourceLine } from './sourceSong';
-import { createTypedSyntax } from './typedSyntax';
+import { createTypedSyntax, removeMarkup, type SongContext } from './typedSyntax';
 
 /** A line of the song, and the source line that decides its environment and transposition. */
 export interface TypedLine {
@@ -18,40 +16,14 @@ export interface TypedLine {
   source: SourceLine;
 }
 
-interface SongContext {
-  reader: ChordReader;
-  syntax: BracketSyntax;
-  /** Grows by the fields that comments and plain rows give. */
-  fields: SongFields;
-}
-
-const STANZA_BREAK = createTextLine('lyric', '');
-const MARKUP_PATTERN = /<\/?(?:[bius]|tt|big|small|su[bp]|span)(?: [^<>]*)?>/g;
 /** A quick test for `Chorus: ...` and `[Chorus] ...`, which an annotation fails. */
 const LABEL_PREFIX_HINT_PATTERN = /^[^[]{2,32}:|^\[[^\]*]{4}/;
+/** A quick test for a second word that may be a chord. */
+const CHORD_ROW_HINT_PATTERN = /[ |](?:[A-H]|Do|Re|Mi|Fa|Sol|La|Si)b?(?:m|sus|add|dim|aug|(?![a-z]))/;
 const BRACKETED_NAME_PATTERN = /^\(([^()]+)\)$/;
-
-function removeMarkup(text: string): string {
-  return text.includes('<') ? text.replace(MARKUP_PATTERN, '') : text;
-}
 
 function isPlain({ role, text }: SourceLine): boolean {
   return role === 'text' && !text.includes('[');
-}
-
-/** Rows without brackets may be labels, tablature or chords over lyrics, as in a plain-text chart. */
-function readPlainRows(texts: string[], isHead: boolean, context: SongContext): Line[] {
-  if (texts.every((text) => text.trim() === '')) return [STANZA_BREAK];
-  let rows = classifyRows(createRows(texts.map((text) => unescapeText(removeMarkup(text)))), context.reader);
-  if (isHead) {
-    // Text that runs into the first line with chords is a lyric, not a title.
-    const mayHaveTitle = rows.some(({ kind }, index) => kind !== 'text' && rows[index - 1]?.kind === 'text');
-    const header = extractHeader(rows, mayHaveTitle ? context.fields : { title: '', ...context.fields });
-    context.fields = header.fields;
-    rows = header.bodyRows;
-  }
-  const getBreaks = (text?: string) => (text?.trim() === '' ? [STANZA_BREAK] : []);
-  return [...getBreaks(texts[0]), ...assembleLines(refineRoles(rows, context.reader)), ...getBreaks(texts.at(-1))];
 }
 
 function readBracketedText(sourceText: string, { syntax }: SongContext): Line[] {
@@ -78,7 +50,7 @@ function readComment(sourceText: string, context: SongContext): Line[] {
     return [];
   }
   if (/\[[A-H][^\] ]*\]/.test(sourceText)) return readBracketedText(sourceText, context);
-  const rows = classifyRows([{ text }], context.reader);
+  const rows = CHORD_ROW_HINT_PATTERN.test(text) ? classifyRows([{ text }], context.reader) : [];
   if (rows[0]?.kind === 'chords' && rows[0].tokens.length > 1) return assembleLines(rows);
   return text === '' ? [] : [createTextLine('comment', text)];
 }
@@ -86,7 +58,7 @@ function readComment(sourceText: string, context: SongContext): Line[] {
 function readMarkedLine({ role, text }: SourceLine, context: SongContext): Line[] {
   switch (role) {
     case 'boundary':
-      return [STANZA_BREAK];
+      return [createTextLine('lyric', '')];
     case 'label':
     case 'defaultLabel':
     case 'recall':
@@ -94,7 +66,7 @@ function readMarkedLine({ role, text }: SourceLine, context: SongContext): Line[
     case 'comment':
       return readComment(text, context);
     case 'tab':
-      return [text.trim() === '' ? STANZA_BREAK : createTextLine('tab', text.trimEnd())];
+      return [text.trim() === '' ? createTextLine('lyric', '') : createTextLine('tab', text.trimEnd())];
     case 'grid':
       return [parseBracketLine(text.trim().replace(/\[?([^\s[\]]+)\]?/g, '[$1]'), context.syntax)];
     case 'text':
@@ -119,7 +91,7 @@ export function readTypedLines(
     const lines = isPlain(source) ? readPlainRows(plainTexts, isHead, context) : readMarkedLine(source, context);
     for (const line of lines) typedLines.push({ line, source });
     plainTexts = [];
-    isHead &&= source.role === 'comment' || lines.every((line) => line === STANZA_BREAK);
+    isHead &&= source.role === 'comment' || lines.every(isStanzaBreak);
   });
   return { fields: context.fields, typedLines };
 }

@@ -1,10 +1,24 @@
 import { isMarker, isUnrecognizedToken } from '../../song/marker';
 import type { ChordReader } from '../lines/chordReader';
 import { countTokens, rereadWords, tokenizeRow } from '../lines/chordRow';
+import type { SongFields } from '../lines/metadata';
 import type { BracketSyntax } from './bracketLine';
 
+/** What the lines of one typed song share while they are read. */
+export interface SongContext {
+  reader: ChordReader;
+  syntax: BracketSyntax;
+  /** Grows by the fields that comments and plain rows give. */
+  fields: SongFields;
+}
+
+const MARKUP_PATTERN = /<\/?(?:[bius]|tt|big|small|su[bp]|span)(?: [^<>]*)?>/g;
 /** A token that starts like a chord and is no plain word. It stays as written, so that Review points at it. */
 const MISSPELLED_CHORD_PATTERN = /^[A-H](?![a-z]{2,}\W?$)\S*$/;
+
+export function removeMarkup(text: string): string {
+  return text.includes('<') ? text.replace(MARKUP_PATTERN, '') : text;
+}
 
 /** Parentheses make a remark of any other text in the chord row. */
 function toRemark(text: string): string {

@@ -26,6 +26,7 @@ test.each([
   ['a tab', CHART.replace('G       C', 'G\tC')],
   ['trailing spaces', CHART.replaceAll('\n', '  \n')],
   ['a zero-width space', CHART.replace('Café', 'Ca\u200bfé')],
+  ['Markdown headings', `# ${CHART}`.replace('[Verse 1]', '## Verse 1')],
   ['a code fence', `\`\`\`\n${CHART}\`\`\``],
   [
     'Ultimate Guitar tags',
@@ -41,6 +42,10 @@ test('a CJK character counts as two columns', () => {
 
 test('ChordPro is recognized by its content', () => {
   expect(importSong('{title: Lantern}\n[G]Lift').title).toBe('Lantern');
+});
+
+test('a lyric above the first bracketed chord is not the title', () => {
+  expect(describeLines(importSong('Lift the lamp\nAnd [G]sing').lines)).toEqual(['Lift the lamp', 'And [G]sing']);
 });
 
 describe('OnSong', () => {
