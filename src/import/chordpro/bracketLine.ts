@@ -11,6 +11,7 @@ export interface BracketSyntax {
   minTokenGap: number;
 }
 
+const PLAIN_BRACKET_PATTERN = /\[([^[\]]*)\]/;
 /** An escape sequence, which is skipped, or a pair of brackets. */
 const BRACKET_PATTERN = /\\.|\[([^[\]\\]*(?:\\.[^[\]\\]*)*)\]/g;
 /** A quick test that most lyrics pass. */
@@ -42,18 +43,29 @@ function createChordLine(text: string, bracketedTokens: PlacedChord[], minTokenG
   return createChordLyricLine('', chords);
 }
 
+function splitEscapedText(sourceText: string): string[] {
+  const parts: string[] = [];
+  let startIndex = 0;
+  for (const { 0: match, 1: content, index } of sourceText.matchAll(BRACKET_PATTERN)) {
+    if (content === undefined) continue;
+    parts.push(sourceText.slice(startIndex, index), content);
+    startIndex = index + match.length;
+  }
+  return [...parts, sourceText.slice(startIndex)].map(unescapeText);
+}
+
 /** Lifts the bracketed tokens out of `sourceText`. Each lands on the character that follows it. */
 export function parseBracketLine(sourceText: string, syntax: BracketSyntax): Line {
   const chords: PlacedChord[] = [];
   let text = '';
-  let index = 0;
-  for (let match = BRACKET_PATTERN.exec(sourceText); match; match = BRACKET_PATTERN.exec(sourceText)) {
-    if (match[1] === undefined) continue;
-    text += unescapeText(sourceText.slice(index, match.index));
-    for (const chord of syntax.readBracket(unescapeText(match[1]))) chords.push({ pos: text.length, chord });
-    index = match.index + match[0].length;
+  // Text and bracket contents alternate.
+  const parts = sourceText.includes('\\') ? splitEscapedText(sourceText) : sourceText.split(PLAIN_BRACKET_PATTERN);
+  for (let index = 0; index < parts.length; index += 2) {
+    text += parts[index];
+    const content = parts[index + 1];
+    if (content !== undefined)
+      for (const chord of syntax.readBracket(content)) chords.push({ pos: text.length, chord });
   }
-  text += unescapeText(sourceText.slice(index));
   const isChordLine =
     chords.length > 0 &&
     !TWO_WORDS_PATTERN.test(text) &&

@@ -8,8 +8,9 @@ import { parseSectionLabel } from '../lines/sectionLabel';
 import { createRows } from '../text/createRows';
 import { removeMarkup, type SongContext } from './typedSyntax';
 
-/** Two words in a row, one of them too long for a note name in any notation. */
-const TWO_WORDS_PATTERN = /[a-z]{3}[a-z'’][,.;:!?]? ["“']?[A-Za-z][a-z]|[a-z]{2}[,.;!?]? [A-Za-z][a-z]{3}/;
+/** Two words in a row, one of them too long for a note name in any notation, or a long word that ends a phrase. */
+const SUNG_WORDS_PATTERN =
+  /[a-z]{3}[a-z'’][,.;:!?]? ["“']?[A-Za-z][a-z]|[a-z]{2}[,.;!?]? [A-Za-z][a-z]{3}|[a-z]{6}[,.;!?]/;
 /** Signs of a label, a field, a remark, tablature or chords beside the words. */
 const NOT_ONLY_LYRIC_PATTERN = /[\d|#/(){}©=*_\\]|[^ .,;!?] {2}|^[^:,]{0,20}:|^ *(?:repeat|key|[ck]apo|copyright)/i;
 const CREDIT_PATTERN = /^ *(?:words|music|lyrics|written|composed) /i;
@@ -17,8 +18,8 @@ const MAX_UNNUMBERED_LABEL_LENGTH = 24;
 
 /** A quick test that passes most lyrics and no row of another kind. Such a row needs no classification. */
 export function isEvidentLyric(text: string): boolean {
-  if (!TWO_WORDS_PATTERN.test(text) || NOT_ONLY_LYRIC_PATTERN.test(text) || CREDIT_PATTERN.test(text)) return false;
-  return text.length > MAX_UNNUMBERED_LABEL_LENGTH || parseSectionLabel(text) === null;
+  if (!SUNG_WORDS_PATTERN.test(text) || NOT_ONLY_LYRIC_PATTERN.test(text) || CREDIT_PATTERN.test(text)) return false;
+  return text.length > MAX_UNNUMBERED_LABEL_LENGTH || /[,;!?]/.test(text) || parseSectionLabel(text) === null;
 }
 
 function classifyTexts(texts: string[], isHead: boolean, context: SongContext): Line[] {

@@ -26,6 +26,8 @@ function toRemark(text: string): string {
 }
 
 function readBracket(writtenContent: string, reader: ChordReader): string[] {
+  const [firstToken, secondToken] = reader.readWord(writtenContent);
+  if (firstToken?.kind === 'chord' && !secondToken) return [firstToken.text];
   const content = writtenContent.replace(/<[^<>]*>/g, '').trim();
   if (content === '') return [];
   if (content.startsWith('*')) return [toRemark(content.slice(1).trim() || '*')];
@@ -39,8 +41,8 @@ export function createTypedSyntax(reader: ChordReader): BracketSyntax {
   const tokensByContent = new Map<string, string[]>();
   return {
     readBracket(content) {
-      const tokens = tokensByContent.get(content) ?? readBracket(content, reader);
-      tokensByContent.set(content, tokens);
+      let tokens = tokensByContent.get(content);
+      if (!tokens) tokensByContent.set(content, (tokens = readBracket(content, reader)));
       return tokens;
     },
     // A word in parentheses under a chord is a backing vocal.
