@@ -22,7 +22,7 @@ export function useOpenDraft() {
   const router = useRouter();
   const { generateId } = useServices();
   return useCallback(
-    (draft: Draft, navigationMethod: 'push' | 'replace' = 'push') => {
+    (draft: Draft, navigationMethod: 'navigate' | 'replace' = 'navigate') => {
       const draftId = generateId();
       drafts.set(draftId, draft);
       router[navigationMethod]({ pathname: '/review', params: { draftId } });

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useCallback } from 'react';
 import { Screen } from '../../components/Screen';
 import { usePickedFiles, type PickedFiles } from '../../hooks/useStartImport';
@@ -6,6 +6,7 @@ import { ImportOutcome } from './ImportOutcome';
 import { PasteForm } from './PasteForm';
 import { ProgressView } from './ProgressView';
 import { useFileImport, type LoadFiles } from './useFileImport';
+import { useImportRequest } from './useImportRequest';
 
 const loadSample: LoadFiles = async ({ fileStorage }) => ({
   files: [await fileStorage.getSampleFile()],
@@ -13,11 +14,11 @@ const loadSample: LoadFiles = async ({ fileStorage }) => ({
 });
 
 export function ImportScreen() {
-  const { uri, pickId, source } = useLocalSearchParams<{ uri?: string; pickId?: string; source?: string }>();
-  if (uri !== undefined) return <OpenedFileImport key={uri} uri={uri} />;
+  const { uri, pickId, source } = useImportRequest();
+  if (uri !== undefined) return <OpenedFileImport uri={uri} />;
   if (source === 'paste') return <PasteForm />;
   if (source === 'sample') return <FileImport loadFiles={loadSample} />;
-  return <PickedFileImport key={pickId} pickId={pickId ?? ''} />;
+  return <PickedFileImport pickId={pickId ?? ''} />;
 }
 
 /** "Open with" can arrive over any screen, so closing it does not always lead to the library. */

@@ -21,7 +21,12 @@ import type { FileFailure } from './importFile';
 import { ImportOutcome } from './ImportOutcome';
 import type { FileOutcome } from './useFileImport';
 
-const PLACEHOLDER = 'Amazing Grace\n\nVerse 1\n G            C\nAmazing grace, how sweet\n\nor: A[G]mazing grace';
+const PLACEHOLDER = [
+  'Paste a chart with its chords above the words:',
+  ' G            C\nAmazing grace, how sweet',
+  'or in brackets:',
+  'A[G]mazing grace, [C]how sweet',
+].join('\n\n');
 
 function formatFailure(failure: FileFailure): string {
   return `${FAILURE_MESSAGES[failure].title}. ${FAILURE_MESSAGES[failure].message}`;

@@ -5,14 +5,15 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
-import { SCREEN_MARGIN } from '../../theme/metrics';
+import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { getLine, type EditorState, type UpdateEditor } from './editor/editorState';
 import { appendLine } from './editor/lineActions';
 import { selectLine } from './editor/selectionActions';
 import { LineRow } from './LineRow';
 
 const ESTIMATED_ROW_HEIGHT = 56;
-const SELECTED_ROW_MARGIN = { start: 8, end: 8 };
+/** The docked panel overlaps the end of the list by its corner radius. */
+const SELECTED_ROW_MARGIN = { start: 8, end: RADII.sheet + 4 };
 
 interface LineListProps {
   listRef: RefObject<LegendListRef | null>;
@@ -75,7 +76,11 @@ export function LineList({ listRef, editor, updateEditor, header }: LineListProp
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={styles.list}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: bottom + SCREEN_MARGIN }}
+      contentContainerStyle={{
+        paddingLeft: SCREEN_MARGIN,
+        paddingRight: SCREEN_MARGIN,
+        paddingBottom: bottom + SELECTED_ROW_MARGIN.end,
+      }}
     />
   );
 }

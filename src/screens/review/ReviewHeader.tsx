@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { COMPACT_FONT_SCALE, Text } from '../../components/Text';
+import { SCREEN_MARGIN } from '../../theme/metrics';
 
 interface ReviewHeaderProps {
   title: string;
@@ -36,18 +37,9 @@ export function ReviewHeader({ title, isSaving, onCancel, onUndo, onSave }: Revi
   );
 }
 
-/** Both ends start from this width and grow alike, which keeps the title centered and still when Undo appears. */
-const END_MIN_WIDTH = 112;
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 56 },
-  start: { flexGrow: 1, minWidth: END_MIN_WIDTH, alignItems: 'flex-start' },
+  start: { flexGrow: 1, alignItems: 'flex-start' },
   title: { flexShrink: 1 },
-  end: {
-    flexGrow: 1,
-    minWidth: END_MIN_WIDTH + 16,
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    paddingRight: 16,
-  },
+  end: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end', paddingRight: SCREEN_MARGIN },
 });

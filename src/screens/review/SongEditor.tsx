@@ -44,8 +44,10 @@ export function SongEditor({ source }: { source: SongSource }) {
   }
 
   function submit() {
-    const { content, errors } = form.submit();
     Keyboard.dismiss();
+    // Writing an unchanged song would move it to the top of the library.
+    if (source.type === 'song' && !form.isChanged) return navigateBack();
+    const { content, errors } = form.submit();
     if (content) return save(content);
     updateEditor(closeLine);
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -40,6 +40,7 @@ export function SongFields({ form, isBlank, hasChords, onOpenDetails }: SongFiel
   const artistRef = useRef<TextInputHandle>(null);
   const { notation } = editor.chordText;
   const keyCaption = keySource && (isBlank && !hasChords ? 'follows your chords' : KEY_SOURCE_CAPTIONS[keySource]);
+  const hasLines = editor.lines.length > 0;
   const details = summarizeDetails(texts);
   const hasDetailError = Boolean(errors.originalCapo ?? errors.tempo ?? errors.timeSignature);
 
@@ -66,10 +67,11 @@ export function SongFields({ form, isBlank, hasChords, onOpenDetails }: SongFiel
           value={texts.artist}
           error={errors.artist}
           autoCapitalize="words"
-          returnKeyType={editor.lines.length === 0 ? 'next' : 'done'}
+          returnKeyType={hasLines ? 'done' : 'next'}
+          submitBehavior={hasLines ? 'blurAndSubmit' : 'submit'}
           onFocus={() => updateEditor(closeLine)}
           onChangeText={(text) => form.setText('artist', text)}
-          onSubmitEditing={() => editor.lines.length === 0 && updateEditor(appendLine)}
+          onSubmitEditing={hasLines ? undefined : () => updateEditor(appendLine)}
         />
         <LinkField
           caption="Key"
@@ -87,7 +89,7 @@ export function SongFields({ form, isBlank, hasChords, onOpenDetails }: SongFiel
             numberOfLines={1}
             style={styles.value}
           >
-            {hasDetailError ? 'Needs a correction' : details || 'Capo, tempo, time, copyright'}
+            {hasDetailError ? 'Needs a correction' : details || 'Capo, tempo, copyright'}
           </Text>
         </LinkField>
       </Card>

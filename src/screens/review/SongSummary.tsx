@@ -32,7 +32,7 @@ export function SongSummary({ form, isBlank, unreadablePageNumbers, onOpenDetail
       {unrecognizedTokens.length > 0 && (
         <Notice
           title={`${formatCount(unrecognizedTokens.length, 'chord')} to check`}
-          description="Not recognized, so won't change key."
+          description="Marked chords won’t transpose."
           onPress={() => form.updateEditor(selectNextUnrecognizedToken)}
         />
       )}

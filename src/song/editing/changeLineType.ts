@@ -1,5 +1,6 @@
 import { parseChord } from '../../music/chord';
 import { createChordLyricLine, createTextLine, type Line, type LineType, type PlacedChord } from '../line';
+import { isUnrecognizedToken } from '../marker';
 import { createSpacedLine } from './editChords';
 
 /** Converts between a row of text in the song's notation and its stored tokens. */
@@ -36,7 +37,8 @@ function joinChordsAndLyric(
 ): LineReplacement {
   const tokens = line.type === 'chord' ? line.chords : codec.parse(line.text);
   const chordCount = tokens.filter(({ chord }) => parseChord(chord)).length;
-  const isChordRow = line.type === 'chord' || (chordCount > 0 && chordCount * 2 >= tokens.length);
+  const isChordRow =
+    line.type === 'chord' || chordCount > tokens.filter(({ chord }) => isUnrecognizedToken(chord)).length;
   if (isChordRow && isLyric(nextLine)) {
     return { offset: 0, removedCount: 2, lines: [createSpacedLine(nextLine.text, tokens)] };
   }

@@ -30,13 +30,24 @@ function findEditAtCaret(oldText: string, newText: string, caretIndex: number): 
   return explainsChange ? { start, oldEnd: caretIndex, newEnd } : null;
 }
 
+/** Without a caret that explains the change, whole words are the likelier edit: `sweet ` before `sound`. */
+function findEdit(oldText: string, newText: string, caretIndex: number): TextEdit {
+  const smallestEdit = findSmallestEdit(oldText, newText);
+  const wordStart = oldText.slice(0, smallestEdit.start).lastIndexOf(' ') + 1;
+  const removedLength = Math.max(0, oldText.length - newText.length);
+  return (
+    findEditAtCaret(oldText, newText, caretIndex) ??
+    findEditAtCaret(oldText, newText, wordStart + removedLength) ??
+    smallestEdit
+  );
+}
+
 /**
  * Replaces the text of `line` and moves each chord with its syllable. `caretIndex` is the caret before the edit.
  * An edit at the end of the text moves no chord, so that a word that is erased and typed again gets its chord back.
  */
 export function editLyric(line: Line, newText: string, caretIndex = line.text.length): Line {
-  const { start, oldEnd, newEnd } =
-    findEditAtCaret(line.text, newText, caretIndex) ?? findSmallestEdit(line.text, newText);
+  const { start, oldEnd, newEnd } = findEdit(line.text, newText, caretIndex);
   if (oldEnd === line.text.length) return { ...line, text: newText };
   const chords = line.chords.map((placedChord) => {
     if (placedChord.pos < start) return placedChord;

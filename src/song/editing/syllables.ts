@@ -16,10 +16,14 @@ const SYLLABLE_END_PATTERN = new RegExp(`${VOWEL}(?:${CONSONANT})*?(?=${ONSET}(?
 const WORD_PATTERN = /[\u3040-\u9fff\uac00-\ud7a3]|[^\s\u3040-\u9fff\uac00-\ud7a3]+/g;
 
 /** An estimate from vowel groups. It only has to bring a chord near its letter, where the arrows finish the job. */
-function listSyllableStarts(text: string): number[] {
+function listSyllableStarts(text: string, chordPositions: Set<number>): number[] {
   const wordStarts = Array.from(text.matchAll(WORD_PATTERN), (match) => match.index);
   const innerStarts = Array.from(text.matchAll(SYLLABLE_END_PATTERN), (match) => match.index + match[0].length);
-  return [...wordStarts, ...innerStarts];
+  // A chord one letter off the estimate marks the same syllable.
+  const distinctStarts = innerStarts.filter(
+    (pos) => !chordPositions.has(pos + 1) && !(chordPositions.has(pos - 1) && /\S/.test(text.charAt(pos - 2))),
+  );
+  return [...wordStarts, ...distinctStarts].filter((pos) => !chordPositions.has(pos));
 }
 
 /** Splits `line` into words, and each word at its syllables and its chords. Every chord is in exactly one syllable. */
@@ -27,7 +31,7 @@ export function splitIntoSyllables({ text, chords }: Line): Syllable[][] {
   const chordPositions = new Set(chords.map(({ pos }) => pos));
   const cursors: ChordCursor[] = [
     ...chords.map(({ pos }, chordIndex) => ({ pos, chordIndex })),
-    ...listSyllableStarts(text).flatMap((pos) => (chordPositions.has(pos) ? [] : [{ pos, chordIndex: null }])),
+    ...listSyllableStarts(text, chordPositions).map((pos) => ({ pos, chordIndex: null })),
   ].sort((first, second) => first.pos - second.pos);
 
   const words: Syllable[][] = [];

@@ -17,7 +17,7 @@ import { createBatchItems, type BatchItem } from './batchItems';
 import { BatchSongRow, FailureRow, FileHeading } from './BatchRows';
 import { useBatch } from './useBatch';
 
-/** The result of each file. The user ticks the songs to keep, and may open any of them in Review first. */
+/** The result of each file. The user picks the songs to keep, and may open any of them in Review first. */
 export function BatchView({ outcomes }: { outcomes: FileOutcome[] }) {
   const { bottom } = useSafeAreaInsets();
   const openDraft = useOpenDraft();
@@ -87,7 +87,7 @@ export function BatchView({ outcomes }: { outcomes: FileOutcome[] }) {
       {prompt && (
         <Dialog
           title={`Discard ${formatCount(pickedCount, 'song')}?`}
-          message="The ticked songs have not been saved to your library."
+          message="The selected songs have not been saved to your library."
           actions={[{ title: 'Discard', variant: 'danger', onPress: prompt.confirm }]}
           cancelTitle="Keep choosing"
           onCancel={prompt.cancel}
@@ -99,6 +99,6 @@ export function BatchView({ outcomes }: { outcomes: FileOutcome[] }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  listContent: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  listContent: { paddingLeft: SCREEN_MARGIN, paddingRight: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   footer: { paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
 });

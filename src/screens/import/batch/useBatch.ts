@@ -16,7 +16,7 @@ export function useBatch(songs: BatchSong[], onSaved: (songCount: number) => voi
   const [skippedIds, setSkippedIds] = useState<ReadonlySet<string>>(new Set());
   const [savedContents, setSavedContents] = useState<ReadonlyMap<string, SongContent>>(new Map());
   const [duplicates, setDuplicates] = useState<Duplicates | null>(null);
-  const { isSaving, runSave } = useGuardedSave('The ticked songs were not saved. They are still here.', onSaved);
+  const { isSaving, runSave } = useGuardedSave('The selected songs were not saved. They are still here.', onSaved);
   const unsavedSongs = songs.filter(({ id }) => !savedContents.has(id));
   const pickedSongs = unsavedSongs.filter(({ id }) => !skippedIds.has(id));
 

@@ -18,7 +18,7 @@ export function addLineBelow(previousState: EditorState): EditorState {
   return state.selection ? insertLine(state, state.selection.index + 1) : state;
 }
 
-/** Selects the line that takes the deleted one's place, so that a run of stray lines goes with repeated taps. */
+/** Selects the following line, since stray lines often come in a run. */
 export function deleteLine(previousState: EditorState): EditorState {
   const state = finishTyping(previousState);
   if (!state.selection) return state;

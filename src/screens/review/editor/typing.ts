@@ -57,28 +57,37 @@ export function finishTypedLine(typedLine: TypedLine, chordText: ChordText): Lin
   return classifiedLines.some(({ type }) => type !== 'lyric') ? classifiedLines : [line];
 }
 
-/** Splits a line into which Return or a paste put line feeds. Typing continues on `lastLine`. */
-export function splitTypedLine(typedLine: TypedLine, chordText: ChordText): { lines: Line[]; lastLine: TypedLine } {
-  const parts = splitAtLineFeeds(typedLine);
-  const [firstPart = typedLine, lastPart = typedLine] = [parts[0], parts.at(-1)];
-  const isReturnAtEnd = parts.length === 2 && lastPart.text === '';
-  if (typedLine.isNew && typedLine.chords.length === 0 && !isReturnAtEnd) {
-    const lines = chordText.classify(parts.map(({ text }) => text));
-    const lastLine = (lastPart.text === '' ? undefined : lines.pop()) ?? createTextLine('lyric', '');
-    return { lines, lastLine: createTypedLine(lastLine, chordText) };
-  }
+export interface SplitLine {
+  lines: Line[];
+  /** Typing continues on this line, which follows `lines`. */
+  lastLine: TypedLine;
+}
 
-  // Return at the end of a line leaves the chords after its last word where they are.
-  const keptPart = isReturnAtEnd ? { ...typedLine, text: firstPart.text } : { ...firstPart, isNew: typedLine.isNew };
-  const isTab = typedLine.type === 'tab';
-  const middleParts = parts.slice(1, -1);
-  const middleLines =
-    isTab || middleParts.some(({ chords }) => chords.length > 0)
-      ? middleParts.map((part) => previewTypedLine(part, chordText))
-      : chordText.classify(middleParts.map(({ text }) => text));
-  const newLine = createTypedLine(createTextLine(isTab ? 'tab' : 'lyric', ''), chordText);
-  return {
-    lines: [...finishTypedLine(keptPart, chordText), ...middleLines],
-    lastLine: isReturnAtEnd ? newLine : { ...lastPart, isNew: false },
-  };
+function classifyParts(parts: Line[], chordText: ChordText): SplitLine {
+  const lines = chordText.classify(parts.map(({ text }) => text));
+  const lastLine = (parts.at(-1)?.text === '' ? undefined : lines.pop()) ?? createTextLine('lyric', '');
+  return { lines, lastLine: createTypedLine(lastLine, chordText) };
+}
+
+/** Splits a line into which Return or a paste put line feeds. Pasted lines are classified as an import's are. */
+export function splitTypedLine(typedLine: TypedLine, chordText: ChordText): SplitLine {
+  const { type, chords, isNew } = typedLine;
+  const parts = splitAtLineFeeds(typedLine);
+  const [firstPart = typedLine, ...otherParts] = parts;
+  const lastPart = otherParts.at(-1) ?? firstPart;
+  if (otherParts.length === 1 && lastPart.text === '') {
+    // Return at the end of a line leaves the chords after its last word where they are.
+    const lastLine = createTypedLine(createTextLine(type === 'tab' ? 'tab' : 'lyric', ''), chordText);
+    return { lines: finishTypedLine({ ...typedLine, text: firstPart.text }, chordText), lastLine };
+  }
+  if (isNew && chords.length === 0) return classifyParts(parts, chordText);
+
+  const isPaste = otherParts.length > 1 && type !== 'tab' && firstPart.chords.length === chords.length;
+  const { lines, lastLine } = isPaste
+    ? classifyParts(otherParts, chordText)
+    : {
+        lines: otherParts.slice(0, -1).map((part) => previewTypedLine(part, chordText)),
+        lastLine: { ...lastPart, isNew: false },
+      };
+  return { lines: finishTypedLine({ ...firstPart, isNew }, chordText).concat(lines), lastLine };
 }

@@ -119,8 +119,8 @@ export function ChordEditor({
 
 const useStyles = createStyles((colors) => ({
   editor: { flexShrink: 1 },
-  controls: { gap: 6 },
-  chordPill: { flexShrink: 1, flexDirection: 'row', borderRadius: RADII.pill, backgroundColor: colors.control },
+  controls: { flexWrap: 'wrap', gap: 6 },
+  chordPill: { maxWidth: '100%', flexDirection: 'row', borderRadius: RADII.pill, backgroundColor: colors.control },
   chordName: { flexShrink: 1, minWidth: 52, alignItems: 'center', justifyContent: 'center' },
   chordText: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   textButton: { marginLeft: 'auto' },

@@ -73,7 +73,7 @@ export function LinePanel({ editor, updateEditor, songKey, isAtSide }: LinePanel
 }
 
 const useStyles = createStyles((colors) => ({
-  dock: { flexShrink: 1, maxHeight: '80%' },
+  dock: { flexShrink: 1, maxHeight: '85%', marginTop: -RADII.sheet },
   side: { width: '46%', maxWidth: 480, paddingTop: 4, paddingRight: SCREEN_MARGIN },
   placeholder: { alignItems: 'center', justifyContent: 'center', gap: 12 },
   panel: { flexShrink: 1, backgroundColor: colors.surface },

@@ -47,7 +47,9 @@ export function LineToolbar({ line, isFirst, isLast, updateEditor }: LineToolbar
         <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.typeTitle}>
           {typeTitle}
         </Text>
-        <Icon icon={ChevronDown} size={16} color="textMuted" />
+        <View>
+          <Icon icon={ChevronDown} size={16} color="textMuted" />
+        </View>
       </Touchable>
       <IconButton
         icon={ArrowUp}
@@ -79,6 +81,6 @@ export function LineToolbar({ line, isFirst, isLast, updateEditor }: LineToolbar
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4, paddingRight: 4 },
-  typeButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 14 },
+  typeButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 12 },
   typeTitle: { flexShrink: 1 },
 });

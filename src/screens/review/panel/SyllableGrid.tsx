@@ -25,7 +25,7 @@ export function SyllableGrid({ line, cursor, chordText, onSelect }: SyllableGrid
   const styles = useStyles();
   const isEndSelected = cursor.chordIndex === null && cursor.pos >= line.text.length;
 
-  function renderSyllable({ text, pos, chordIndex }: Syllable) {
+  function renderSyllable({ text, pos, chordIndex }: Syllable, index: number, word: Syllable[]) {
     const storedToken = chordIndex === null ? undefined : line.chords[chordIndex]?.chord;
     const token = storedToken === undefined ? undefined : chordText.displayToken(storedToken);
     const isSelected = chordIndex === cursor.chordIndex && pos === cursor.pos;
@@ -44,7 +44,12 @@ export function SyllableGrid({ line, cursor, chordText, onSelect }: SyllableGrid
         <Text color={tokenColor} style={styles.token}>
           {token?.text ?? ' '}
         </Text>
-        {line.text !== '' && <Text style={styles.lyric}>{text || ' '}</Text>}
+        {line.text !== '' && (
+          <View style={styles.lyricRow}>
+            <Text style={styles.lyric}>{text || ' '}</Text>
+            {index < word.length - 1 && <View style={styles.connector} />}
+          </View>
+        )}
       </Touchable>
     );
   }
@@ -93,5 +98,15 @@ const useStyles = createStyles((colors) => ({
   markedCell: { backgroundColor: colors.warningSoft },
   selectedCell: { borderColor: colors.accent },
   token: { fontFamily: FONTS.sheetBold, fontSize: PANEL_FONT_SIZE, lineHeight: 20 },
-  lyric: { fontFamily: FONTS.sheet, fontSize: PANEL_FONT_SIZE, lineHeight: 22 },
+  lyricRow: { flexDirection: 'row', alignItems: 'center' },
+  connector: {
+    flexGrow: 1,
+    minWidth: 8,
+    height: 1,
+    marginTop: 3,
+    marginLeft: 3,
+    marginRight: -5,
+    backgroundColor: colors.textMuted,
+  },
+  lyric: { flexShrink: 1, fontFamily: FONTS.sheet, fontSize: PANEL_FONT_SIZE, lineHeight: 22 },
 }));

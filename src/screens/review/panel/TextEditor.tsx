@@ -36,6 +36,7 @@ export function TextEditor({ editor, updateEditor, line, lineId, songKey }: Line
   const styles = useStyles();
   const inputRef = useRef<TextInputHandle>(null);
   const caretIndexRef = useRef<number>(undefined);
+  const endedLineRef = useRef('');
   const { selection } = editor;
   const isTyping = selection?.mode === 'text';
   const { type, text } = isTyping ? selection.typedLine : line;
@@ -46,13 +47,19 @@ export function TextEditor({ editor, updateEditor, line, lineId, songKey }: Line
     caretIndexRef.current = undefined;
     if (isTyping) inputRef.current?.focus();
     else inputRef.current?.blur();
-  }, [isTyping, lineId]);
+  }, [isTyping, lineId, type]);
 
   function startTyping(state: EditorState): EditorState {
     return state.selection?.mode === 'text' ? state : setMode(state, 'text');
   }
 
-  function changeText(newText: string) {
+  function changeText(nativeText: string) {
+    // A key pressed right after Return reaches the native input before it is cleared, behind the line that just ended.
+    const endedLine = endedLineRef.current;
+    const isBehindEndedLine = endedLine !== '' && nativeText !== endedLine && nativeText.startsWith(endedLine);
+    const newText = isBehindEndedLine ? nativeText.slice(endedLine.length) : nativeText;
+    if (newText === `${text}\n`) endedLineRef.current = nativeText;
+    else if (!isBehindEndedLine) endedLineRef.current = '';
     const caretIndex = caretIndexRef.current;
     updateEditor((state) => typeText(startTyping(state), newText, caretIndex));
   }
@@ -77,6 +84,7 @@ export function TextEditor({ editor, updateEditor, line, lineId, songKey }: Line
           placeholder={PLACEHOLDERS[type]}
           value={text}
           multiline
+          autoFocus={isTyping}
           autoCapitalize={isProse ? 'sentences' : 'none'}
           autoCorrect={isProse}
           smartInsertDelete={false}
