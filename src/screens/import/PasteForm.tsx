@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
 import { Text } from '../../components/Text';
@@ -97,15 +97,7 @@ function PasteInput({ onImported }: { onImported: (outcomes: FileOutcome[]) => v
           )}
         </View>
       </KeyboardAvoidingView>
-      {prompt && (
-        <Dialog
-          title="Discard this text?"
-          message="It has not been saved to your library."
-          actions={[{ title: 'Discard', variant: 'danger', onPress: prompt.confirm }]}
-          cancelTitle="Keep editing"
-          onCancel={prompt.cancel}
-        />
-      )}
+      {prompt && <DiscardDialog title="Discard this text?" prompt={prompt} />}
     </>
   );
 }

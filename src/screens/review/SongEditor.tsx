@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Dialog } from '../../components/Dialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { DuplicateTitleDialog } from '../../components/DuplicateTitleDialog';
 import { Screen } from '../../components/Screen';
 import { navigateBack } from '../../components/StackHeader';
@@ -89,14 +89,10 @@ export function SongEditor({ source }: { source: SongSource }) {
       )}
       {duplicatePrompt && <DuplicateTitleDialog {...duplicatePrompt} />}
       {prompt && (
-        <Dialog
+        <DiscardDialog
           title={isOnlyCopy || source.type === 'blank' ? 'Discard this song?' : 'Discard your changes?'}
-          message={
-            source.type === 'song' ? 'The song stays as it was last saved.' : 'It has not been saved to your library.'
-          }
-          actions={[{ title: 'Discard', variant: 'danger', onPress: prompt.confirm }]}
-          cancelTitle="Keep editing"
-          onCancel={prompt.cancel}
+          message={source.type === 'song' ? 'The song stays as it was last saved.' : undefined}
+          prompt={prompt}
         />
       )}
     </Screen>

@@ -39,7 +39,7 @@ export function SongFields({ form, isBlank, hasChords, onOpenDetails }: SongFiel
   const [isKeySheetOpen, setIsKeySheetOpen] = useState(false);
   const artistRef = useRef<TextInputHandle>(null);
   const { notation } = editor.chordText;
-  const keyCaption = keySource && (isBlank && !hasChords ? 'follows your chords' : KEY_SOURCE_CAPTIONS[keySource]);
+  const keyCaption = keySource && (isBlank && !hasChords ? 'automatic' : KEY_SOURCE_CAPTIONS[keySource]);
   const hasLines = editor.lines.length > 0;
   const details = summarizeDetails(texts);
   const hasDetailError = Boolean(errors.originalCapo ?? errors.tempo ?? errors.timeSignature);
@@ -89,7 +89,7 @@ export function SongFields({ form, isBlank, hasChords, onOpenDetails }: SongFiel
             numberOfLines={1}
             style={styles.value}
           >
-            {hasDetailError ? 'Needs a correction' : details || 'Capo, tempo, copyright'}
+            {hasDetailError ? 'Needs a correction' : details || 'Capo, tempo, credits'}
           </Text>
         </LinkField>
       </Card>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 import { Button } from '../../../components/Button';
-import { Dialog } from '../../../components/Dialog';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 import { DuplicateTitleDialog } from '../../../components/DuplicateTitleDialog';
 import { formatCount } from '../../../components/formatCount';
 import { navigateBack, StackHeader } from '../../../components/StackHeader';
@@ -85,12 +85,11 @@ export function BatchView({ outcomes }: { outcomes: FileOutcome[] }) {
       </View>
       {batch.duplicatePrompt && <DuplicateTitleDialog {...batch.duplicatePrompt} />}
       {prompt && (
-        <Dialog
+        <DiscardDialog
           title={`Discard ${formatCount(pickedCount, 'song')}?`}
           message="The selected songs have not been saved to your library."
-          actions={[{ title: 'Discard', variant: 'danger', onPress: prompt.confirm }]}
           cancelTitle="Keep choosing"
-          onCancel={prompt.cancel}
+          prompt={prompt}
         />
       )}
     </>
