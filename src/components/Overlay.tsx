@@ -1,9 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   Fragment,
   useCallback,
   useContext,
   useEffect,
+  useEffectEvent,
   useId,
   useLayoutEffect,
   useState,
@@ -50,15 +52,20 @@ export function Overlay({ children, onClose }: { children: ReactNode; onClose: (
   const setOverlay = useContext(OverlayContext);
   if (!setOverlay) throw new Error('Overlay requires an OverlayHost');
 
-  useLayoutEffect(() => setOverlay(id, children), [setOverlay, id, children]);
+  // "Open with" can put another screen on top while an overlay is open.
+  const isFocused = useIsFocused();
+  const close = useEffectEvent(onClose);
+
+  useLayoutEffect(() => setOverlay(id, isFocused ? children : null), [setOverlay, id, isFocused, children]);
   useLayoutEffect(() => () => setOverlay(id, null), [setOverlay, id]);
   useEffect(() => {
+    if (!isFocused) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
+      close();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isFocused]);
   return null;
 }
 

@@ -1,14 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { readFileSync, writeFileSync } from 'node:fs';
-import { openNodeDatabase } from '../../dev/node/openNodeDatabase';
 import { AMAZING_GRACE } from '../fixtures/songs';
-import { pressControl, renderApp } from '../support/renderApp';
-
-async function markAsNewerVersion(_, databasePath) {
-  const database = await openNodeDatabase(databasePath);
-  await database.execute('PRAGMA user_version = 999');
-  await database.close();
-}
+import { advanceTime, layOutList, pressControl, renderApp } from '../support/renderApp';
 
 test('the tab bar leads to Settings', async () => {
   const app = await renderApp();
@@ -22,7 +16,7 @@ test('an unknown link opens the library', async () => {
 });
 
 test('a database from a newer version gets an explanation and keeps its songs', async () => {
-  const app = await renderApp({ songs: [AMAZING_GRACE], prepare: markAsNewerVersion });
+  const app = await renderApp({ songs: [AMAZING_GRACE], sql: 'PRAGMA user_version = 999' });
   expect(screen.getByText('Update the app to open your songs')).toBeOnTheScreen();
   expect(await app.queryDatabase('SELECT title FROM songs')).toEqual([{ title: 'Amazing Grace' }]);
 });
@@ -41,4 +35,23 @@ test('Try again opens a database that failed once', async () => {
   });
   await pressControl('Try again');
   expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+});
+
+test('a screen that throws offers a way back to the library', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await renderApp({ songs: [AMAZING_GRACE], sql: "UPDATE songs SET chord_format = 'damaged'" });
+  await layOutList('song-list');
+  await pressControl(/^Amazing Grace/);
+  await pressControl('Back to library');
+  consoleError.mockRestore();
+  expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  expect(app.getPathname()).toBe('/');
+});
+
+test('an open sheet does not cover a screen that a link opens', async () => {
+  await renderApp();
+  await pressControl('Add song');
+  await act(() => router.navigate('/about'));
+  await advanceTime();
+  expect(screen.getByRole('heading', { name: 'About' })).toBeOnTheScreen();
 });
