@@ -78,6 +78,16 @@ test('a printed set imports as its songs, with every chord on its syllable', asy
   expect(importedSongs.map(describeSong)).toEqual(songs.map(({ content }) => describeSong(content)));
 });
 
+test('a song printed in two columns fits one page and imports in order', async ({ page }) => {
+  const song = createExportedSong({
+    ...AMAZING_GRACE,
+    sheet: `${AMAZING_GRACE.sheet}\n\n# Chorus\n[C]Lift the [G]lamp\n[D]Lift it [G]high`,
+  });
+  const pages = await printPages(page, [song]);
+  expect(pages).toHaveLength(1);
+  expect(spellOut(importPdfPages(pages, 'sheet.pdf').songs[0].content)).toBe(spellOut(song.content));
+});
+
 test('no page ends with a row of chords', async ({ page }) => {
   const pages = await printPages(page, [createExportedSong(LONG_SONG)]);
   const endsInBoldText = ({ glyphs }) =>

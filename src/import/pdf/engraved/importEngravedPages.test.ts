@@ -28,6 +28,11 @@ describe('lyrics', () => {
     expect(importLines(system)).toEqual(['[G]Lift the lan[C]tern']);
   });
 
+  test('a hyphen in another size than the lyrics joins its syllables', () => {
+    const system = SYSTEM.map((glyph) => (glyph.text === '-' ? { ...glyph, fontSize: 8 } : glyph));
+    expect(importLines(system)).toEqual(['[G]Lift the lan[C]tern']);
+  });
+
   test('a word continues in the next system', () => {
     const systems = [createSystemGlyphs(140, 'G', ['Lift the lan-']), createSystemGlyphs(240, 'C', ['tern high'])];
     expect(importLines(...systems)).toEqual(['[G]Lift the lan[C]tern high']);

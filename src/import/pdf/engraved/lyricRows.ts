@@ -22,6 +22,7 @@ export interface LyricArea {
 const MAX_FIRST_ROW_DISTANCE_IN_STAFF_HEIGHTS = 2.5;
 const MAX_ROW_DISTANCE_EM = 1.6;
 const FONT_SIZE_TOLERANCE_RATIO = 0.06;
+const MIN_SIZE_SAMPLE_COUNT = 5;
 const MIN_PROSE_WORD_COUNT = 3;
 const MIN_PROSE_SPACE_SHARE = 0.6;
 /** The height of a hyphen above the baseline. An extender line is lower. */
@@ -56,15 +57,27 @@ function selectStackedRows({ staff, maxFirstBaseline, maxBaseline }: LyricArea, 
   return stackedRows;
 }
 
-/** Returns the rows of lyrics in each of `areas`, one a verse. All lyrics of a page share one font size. */
+function getCommonFontSize(words: Fragment[]): number {
+  return findMostCommon(words.map(({ fontSize }) => fontSize)) ?? 0;
+}
+
+/**
+ * Returns the rows of lyrics in each of `areas`, one a verse. The lyrics of a system share one font size, which tells
+ * them from directions. A system with few words has the size of the page's other lyrics.
+ */
 export function findLyricRows(areas: LyricArea[], fragments: Fragment[]): Fragment[][][] {
   const allRows = groupByBaseline(fragments);
-  const candidates = areas.flatMap((area) => selectStackedRows(area, allRows).flat());
-  const fontSize = findMostCommon(candidates.filter(hasLetter).map((fragment) => fragment.fontSize)) ?? 0;
-  const isLyric = (fragment: Fragment) =>
-    Math.abs(fragment.fontSize - fontSize) <= FONT_SIZE_TOLERANCE_RATIO * fontSize || /^\d+\.$/.test(fragment.text);
-  const lyricRows = groupByBaseline(fragments.filter(isLyric));
-  return areas.map((area) => selectStackedRows(area, lyricRows));
+  const wordsByArea = areas.map((area) => selectStackedRows(area, allRows).flat().filter(hasLetter));
+  const pageFontSize = getCommonFontSize(wordsByArea.flat());
+  return areas.map((area, index) => {
+    const words = wordsByArea[index] ?? [];
+    const fontSize = words.length >= MIN_SIZE_SAMPLE_COUNT ? getCommonFontSize(words) : pageFontSize;
+    // Hyphens and verse numbers may have a size of their own.
+    const isLyric = ({ text, fontSize: size }: Fragment) =>
+      Math.abs(size - fontSize) <= FONT_SIZE_TOLERANCE_RATIO * fontSize || isSeparator(text) || /^\d+\.$/.test(text);
+    const rows = allRows.map((row) => row.filter(isLyric));
+    return selectStackedRows(area, rows);
+  });
 }
 
 /** `dashes` is null on a page whose hyphens are text. */
