@@ -3,6 +3,7 @@ import { extractGlyphsInNode } from '../../dev/node/extractGlyphsInNode';
 import { exportSongs } from '../../src/export/exportSongs';
 import { importPdfPages } from '../../src/import/pdf/importPdfPages';
 import { AMAZING_GRACE, SONGS } from '../fixtures/songs';
+import { describeLines } from '../support/describeLines';
 import { createExportedSong } from '../support/exportedSongs';
 
 const LONG_LINE =
@@ -33,11 +34,7 @@ async function printAndImport(page, songs, format = 'A4') {
 /** The lyrics with each chord before its letter. Spaces and line breaks are left out, since printing wraps lines. */
 function spellOut({ lines }) {
   const sungLines = lines.filter(({ type }) => type !== 'section');
-  const insertChord = (text, { pos, chord }) => `${text.slice(0, pos)}[${chord}]${text.slice(pos)}`;
-  return sungLines
-    .map(({ text, chords }) => chords.reduceRight(insertChord, text))
-    .join('')
-    .replace(/ /g, '');
+  return describeLines(sungLines).join('').replace(/ /g, '');
 }
 
 for (const format of ['A4', 'Letter']) {
