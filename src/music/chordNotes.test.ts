@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { Chord as TonalChord } from 'tonal';
 import { parseChord } from './chord';
 import { spellChord } from './chordNotes';
-import { formatNote } from './note';
+import { formatNote, getPitchClass, toPitchClass } from './note';
 
 const ROOTS = [...'CDEFGAB'].flatMap((letter) => [letter, `${letter}#`, `${letter}b`]);
 
@@ -48,4 +49,19 @@ test.each([
   ['C7+', 'latin', 'C E G B'],
 ])('%s in %s notation is %s', (symbol, notation, expected) => {
   expect(listNotes(symbol, notation).join(' ')).toBe(expected);
+});
+
+test('every note of any chord that the grammar accepts has the pitch of its interval', () => {
+  const suffixPart = fc.constantFrom(
+    ...'m maj dim ° ø + Δ sus sus2 alt add9 no3 no5 2 4 5 6 7 9 11 13 b5 #5 b9 #9 #11 b13 7M 7+ 5- /9 (#7)'.split(' '),
+  );
+  fc.assert(
+    fc.property(fc.constantFrom(...ROOTS), fc.array(suffixPart, { maxLength: 4 }), (root, suffixParts) => {
+      const chord = parseChord(root + suffixParts.join(''));
+      fc.pre(chord !== null);
+      const { notes } = spellChord(chord);
+      const expected = notes.map(({ semitones }) => toPitchClass(getPitchClass(chord.root) + semitones));
+      expect(notes.map(({ note }) => getPitchClass(note))).toEqual(expected);
+    }),
+  );
 });

@@ -54,5 +54,5 @@ test('chord detail from a sheet', async ({ page }) => {
   const song = { id: 'jazz', title: 'Study', originalKey: 'Eb', sheet: '[Bb13(b9,#11)/Ab]Slowly now and [Eb/G]home' };
   await openApp(page, { path: '/song/jazz', songs: [song] });
   await page.getByText('Bb13(b9,#11)/Ab').tap();
-  await captureScene(page, 'chord-detail-without-fingering');
+  await captureScene(page, 'chord-detail-longest');
 });

@@ -56,16 +56,8 @@ export function ChordDetailSheet({ chord: openedChord, notation, onClose }: Chor
       <FingeringList
         chord={spelledChord}
         chordName={chordName}
-        emptyAction={
-          chord.bass && (
-            <Button
-              title={`Show ${formatChordName(chordWithoutBass, notation)} instead`}
-              variant="plain"
-              shape="pill"
-              onPress={() => setIsBassOmitted(true)}
-            />
-          )
-        }
+        chordNameWithoutBass={formatChordName(chordWithoutBass, notation)}
+        onOmitBass={() => setIsBassOmitted(true)}
       />
     </BottomSheet>
   );

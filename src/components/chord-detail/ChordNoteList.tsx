@@ -44,10 +44,10 @@ const useStyles = createStyles((colors) => ({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 8 },
   entry: {
     flexGrow: 1,
-    minWidth: 36,
+    minWidth: 28,
     alignItems: 'center',
     paddingVertical: 8,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     borderRadius: RADII.control,
     backgroundColor: colors.accentSoft,
   },

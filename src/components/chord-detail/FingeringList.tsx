@@ -1,32 +1,29 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSettings, useUpdateSettings } from '../../hooks/settings';
 import type { SpelledChord } from '../../music/chordNotes';
 import { findFingerings } from '../../music/findFingerings';
 import { formatFingering, getFingeringVoicing } from '../../music/fingering';
-import type { Instrument } from '../../song/settings';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createStyles } from '../../theme/useTheme';
-import { SegmentedControl, type Option } from '../SegmentedControl';
+import { Button } from '../Button';
+import { SegmentedControl } from '../SegmentedControl';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FingeringDiagram } from './FingeringDiagram';
+import { INSTRUMENT_OPTIONS } from './instrumentOptions';
 import { usePlayChords } from './usePlayChords';
-
-const INSTRUMENT_OPTIONS: Option<Instrument>[] = [
-  { value: 'guitar', title: 'Guitar' },
-  { value: 'ukulele', title: 'Ukulele' },
-];
 
 interface FingeringListProps {
   chord: SpelledChord;
   chordName: string;
-  /** Shown under the message that no fingering is on record. */
-  emptyAction?: ReactNode;
+  chordNameWithoutBass: string;
+  /** Offered for a slash chord that has no fingering, if the chord without its bass has one. */
+  onOmitBass: () => void;
 }
 
 /** The fingerings for the instrument in Settings. A tap on one plays its strings. */
-export function FingeringList({ chord, chordName, emptyAction }: FingeringListProps) {
+export function FingeringList({ chord, chordName, chordNameWithoutBass, onOmitBass }: FingeringListProps) {
   const styles = useStyles();
   const { instrument } = useSettings();
   const updateSettings = useUpdateSettings();
@@ -46,7 +43,9 @@ export function FingeringList({ chord, chordName, emptyAction }: FingeringListPr
           <Text color="textMuted" style={styles.emptyMessage}>
             No {instrument} fingering on record for {chordName}
           </Text>
-          {emptyAction}
+          {findFingerings({ ...chord, bass: null }, instrument).length > 0 && (
+            <Button title={`Show ${chordNameWithoutBass} instead`} variant="plain" shape="pill" onPress={onOmitBass} />
+          )}
         </View>
       ) : (
         <ScrollView

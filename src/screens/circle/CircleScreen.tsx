@@ -1,7 +1,7 @@
 import { useBottomTabBarHeight } from 'expo-router/js-tabs';
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl, type Option } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
@@ -27,7 +27,7 @@ const MODE_OPTIONS: Option<Mode>[] = [
 ];
 
 function useCircleLayout() {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const { top, left, right } = useSafeAreaInsets();
   const tabBarHeight = useBottomTabBarHeight();
   return getCircleLayout({ width: width - left - right, height: height - top - tabBarHeight });

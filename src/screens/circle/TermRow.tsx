@@ -60,7 +60,8 @@ export function TermRow({ term, value, label, explanation, children }: TermRowPr
 const useStyles = createStyles((colors) => ({
   section: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
-  fact: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingLeft: 4 },
+  // The value wraps beside the controls; they move below it only if less than the basis is left.
+  fact: { flexGrow: 1, flexBasis: 84, justifyContent: 'center', paddingLeft: 4 },
   controls: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: 4 },
   term: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   termText: { flexShrink: 1 },

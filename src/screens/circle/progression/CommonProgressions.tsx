@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { getDiatonicChords } from '../../../music/diatonicChords';
-import { COMMON_PROGRESSIONS, getProgressionChords, type Progression } from '../../../music/progression';
-import { SCALES, type Scale } from '../../../music/scale';
+import { getCommonProgressions, getProgressionChords, type Progression } from '../../../music/progression';
+import type { Scale } from '../../../music/scale';
 
-/** One button for each common progression of the scale's mode, named by its numerals in `scale`. */
+/** One button for each common progression of `scale`, named by its numerals. */
 export function CommonProgressions({
   scale,
   onSelect,
@@ -15,7 +15,7 @@ export function CommonProgressions({
   const triads = getDiatonicChords(scale, 'triad');
   return (
     <View style={styles.list}>
-      {COMMON_PROGRESSIONS[SCALES[scale.type].mode].map((progression) => (
+      {getCommonProgressions(scale.type).map((progression) => (
         <Button
           key={progression.join()}
           title={getProgressionChords(progression, triads)

@@ -11,7 +11,7 @@ import { RADII, SCREEN_MARGIN } from '../../../theme/metrics';
 import { createStyles } from '../../../theme/useTheme';
 import type { ProgressionPlayback } from './useProgressionPlayback';
 
-const EM_SPACE = '\u2003';
+const EN_SPACE = '\u2002';
 
 interface ProgressionBarProps {
   chords: DiatonicChord[];
@@ -39,7 +39,7 @@ export function ProgressionBar({ chords, playback, onEdit }: ProgressionBarProps
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={index === playingIndex && styles.playingChord}
             >
-              {formatChord(chord) + EM_SPACE}
+              {formatChord(chord) + EN_SPACE}
             </Text>
           ))}
         </Text>

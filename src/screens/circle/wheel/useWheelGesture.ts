@@ -1,5 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
-import { GestureStateManager, useCompetingGestures, usePanGesture, useTapGesture } from 'react-native-gesture-handler';
+import {
+  GestureStateManager,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+  type GestureTouchEvent,
+} from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Mode } from '../../../music/key';
@@ -69,15 +75,18 @@ export function useWheelGesture({ size, circleIndex, onTurn, onTapKey }: WheelGe
     [haptics, onTapKey],
   );
 
+  /** The hub and the corners of the view belong to the hub's button and to the page's scrolling. */
+  const failOutsideRings = ({ allTouches, handlerTag }: GestureTouchEvent) => {
+    'worklet';
+    const [touch] = allTouches;
+    if (touch && getRingAt(toWheelPoint(touch, size)) === null) GestureStateManager.fail(handlerTag);
+  };
+
   const drag = usePanGesture({
     testID: 'wheel-drag',
     minDistance: DRAG_START_DISTANCE_PT,
     maxPointers: 1,
-    onTouchesDown: ({ allTouches, handlerTag }) => {
-      // The hub and the corners of the view belong to the page's scrolling.
-      const [touch] = allTouches;
-      if (touch && getRingAt(toWheelPoint(touch, size)) === null) GestureStateManager.fail(handlerTag);
-    },
+    onTouchesDown: failOutsideRings,
     onBegin: (event) => previousPoint.set(toWheelPoint(event, size)),
     onActivate: () => scheduleOnRN(setIsDragging, true),
     onUpdate: (event) => {
@@ -98,6 +107,7 @@ export function useWheelGesture({ size, circleIndex, onTurn, onTapKey }: WheelGe
   const tap = useTapGesture({
     testID: 'wheel-tap',
     maxDistance: DRAG_START_DISTANCE_PT,
+    onTouchesDown: failOutsideRings,
     onActivate: (event) => {
       const point = toWheelPoint(event, size);
       const ring = getRingAt(point);
