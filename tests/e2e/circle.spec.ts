@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { getPolarPoint } from '../../src/screens/circle/wheel/wheelGeometry';
-import { dragBy, openApp, performTouch, test } from '../support/browserApp';
+import { SCARBOROUGH_FAIR } from '../fixtures/songs';
+import { dragBy, openApp, performTouch, tapControl, test } from '../support/browserApp';
 
 const MAJOR_RING_RADIUS = 0.83;
 
@@ -72,4 +73,27 @@ test('a drag through the center keeps the key, and a tap then selects another', 
   const { x, y } = getPosition(3);
   await page.touchscreen.tap(x, y);
   await expect(wheel).toHaveAttribute('aria-valuetext', 'A major, 3 sharps');
+});
+
+test("Show on circle opens a song's key when the Circle was open before", async ({ page }) => {
+  await openApp(page, { path: '/circle', songs: [SCARBOROUGH_FAIR] });
+  await page.getByLabel('Library', { exact: true }).tap();
+  await tapControl(page, /^Scarborough Fair/);
+  await tapControl(page, 'More');
+  await tapControl(page, 'Show on circle');
+  await expect(page.getByRole('slider', { name: 'Circle of fifths' })).toHaveAttribute(
+    'aria-valuetext',
+    'E minor, 1 sharp',
+  );
+});
+
+test('a slash chord without a fingering says so and offers the plain chord', async ({ page }) => {
+  const song = { id: 'study', title: 'Study', originalKey: 'G', sheet: '[G/B]Slowly now' };
+  await openApp(page, { path: '/song/study', songs: [song], settings: { instrument: 'ukulele' } });
+  await page.getByText('G/B', { exact: true }).tap();
+  await expect(page.getByText('No ukulele fingering on record for G/B')).toBeVisible();
+  await tapControl(page, 'Show G instead');
+  await expect(
+    page.getByRole('dialog', { name: 'G', exact: true }).getByRole('button', { name: /: 0, 2, 3, 2$/ }),
+  ).toBeVisible();
 });
