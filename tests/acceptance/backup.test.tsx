@@ -1,10 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { deleteSong } from '../../src/storage/songs';
-import { openNodeDatabase } from '../../dev/node/openNodeDatabase';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createBackupContent, createFile } from '../fixtures/backupFiles';
 import { AMAZING_GRACE, SHENANDOAH } from '../fixtures/songs';
 import { advanceTime, layOutList, pressAndroidBack, pressControl, renderApp } from '../support/renderApp';
-import { openTestStore } from '../support/testStore';
 
 const EVENING_HYMN = { id: 'evening', title: 'Evening Hymn' };
 const BACKUP_FILE = createFile(createBackupContent([EVENING_HYMN]));
@@ -34,19 +31,22 @@ function expectWarning() {
 }
 
 test('acceptance check 10: two deleted songs return through Replace with their transposeSteps', async () => {
-  let databasePath;
   const songs = [
     { ...AMAZING_GRACE, transposeSteps: 2 },
     { ...SHENANDOAH, transposeSteps: -3 },
   ];
-  const app = await renderBackupScreen({ songs, prepare: (_, path) => (databasePath = path) });
+  const app = await renderBackupScreen({ songs });
   await pressControl('Create backup');
   const [sharedUri] = app.services.shareSheet.shareFile.mock.lastCall;
   const bytes = await app.services.fileStorage.readBytes(sharedUri);
 
-  const store = await openTestStore(await openNodeDatabase(databasePath));
-  for (const { id } of songs) await deleteSong(store, id);
-  await store.close();
+  await pressControl('Back');
+  await layOutList('song-list');
+  for (const { title } of songs) {
+    const row = screen.getByRole('button', { name: new RegExp(`^${title}`) });
+    await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+    await pressControl('Delete song');
+  }
   await app.restart('/backup');
   expect(screen.getByText('Nothing to back up yet')).toBeOnTheScreen();
 
