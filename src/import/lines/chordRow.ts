@@ -1,10 +1,11 @@
+import { NO_CHORD_PATTERN } from '../../song/marker';
 import type { ChordReader, Token } from './chordReader';
 import { countWhere } from './statistics';
 
 /** The share of a row's tokens, markers aside, that must be chords. */
 const MIN_CHORD_SHARE = 0.6;
-/** A parenthesized phrase, a spaced repeat count (`x 2`), or a word. */
-const WORD_PATTERN = /\([^()]{1,80}\)(?!\S)|[x×] \d+(?!\S)|\S+/g;
+/** A parenthesized phrase, a spaced repeat count (`x 2`, `4 bars`), or a word. */
+const WORD_PATTERN = /\([^()]{1,80}\)(?!\S)|(?:(?:[x×] ?)?\d+ (?:bars?|measures?|beats?|times)|[x×] \d+)(?!\S)|\S+/g;
 
 const CHORD_SHAPE_PATTERN = /^[A-H](?:[#♯♭]|b?(?:m?\d|m?(?:add|sus|maj|dim|aug)(?![a-z])|m?\/[A-H](?![a-z]{2})))/;
 
@@ -48,6 +49,11 @@ export function isChordRow(tokens: Token[]): boolean {
   const chordCount = countTokens(tokens, 'chord');
   const wordCount = countWhere(tokens, ({ kind, text }) => kind === 'word' && !hasChordShape(text));
   return chordCount > 0 && chordCount / (chordCount + wordCount) >= MIN_CHORD_SHARE;
+}
+
+/** Whether `tokens` are markers only, and one of them is `N.C.`. */
+export function hasNoChordMarker(tokens: Token[]): boolean {
+  return tokens.every(({ kind }) => kind !== 'word') && tokens.some(({ text }) => NO_CHORD_PATTERN.test(text));
 }
 
 /** Reads the words of a chord row again, now that they are known to stand among chords. */

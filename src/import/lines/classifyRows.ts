@@ -1,7 +1,7 @@
 import type { Line } from '../../song/line';
 import { readAnnotatedChords } from './annotatedChords';
 import type { ChordReader, Token } from './chordReader';
-import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
+import { countTokens, hasNoChordMarker, isChordRow, rereadWords, tokenizeRow } from './chordRow';
 import { findEdgeRanges, findInlineRanges } from './inlineChords';
 import { createInlineLine } from './inlineLine';
 import { parseMetadataRow } from './metadata';
@@ -27,10 +27,6 @@ export type ClassifiedRow = RowRole & {
 
 /** Any name in brackets that fills a row is a section: `[Spoken]`. */
 const BRACKETED_NAME_PATTERN = /^\s*\[(\p{L}[^[\]]{0,40})\]:?\s*$/u;
-
-function hasNoChordMarker(tokens: Token[]): boolean {
-  return countTokens(tokens, 'word') === 0 && tokens.some(({ text }) => /^\(?N[./]?C\.?\)?$/.test(text));
-}
 
 function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
   if (isBlankRow(row) || isRule(row.text)) return { kind: 'blank' };

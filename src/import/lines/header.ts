@@ -12,6 +12,8 @@ const HEADER_TEXT_PATTERN = /^\p{Lu}[\p{L} ]{1,20}: +\S|https?:\/\/|^[Bb]y \p{Lu
 /** A labeled value, an address, a reference to a hymnal, or a playing instruction. */
 const NOT_ARTIST_PATTERN =
   /^[^\p{L}\d'‘"“]|^\P{L}*$|^[\p{L} ]+:|https?:|www\.|\b(?:n|no|p)\. ?\d|\b(?:strum|slowly|moderately|intro|chords?|notes?|play|capo)\b/iu;
+/** `Title - Artist` and `Title Chords by Artist`. A bare `by` needs a title in quotes or capitals: `Stand by Me`. */
+const TITLE_AND_ARTIST_PATTERN = /^(.+?)(?: (?:[Cc]hords|[Tt]ab) by | - | ?[–—] |(?<=["”]|\p{Lu}{2}) by )(.+)$/u;
 const CREDIT_SEPARATOR_PATTERN = / {3,}| [·|•] /;
 
 export interface SongHeader {
@@ -64,6 +66,10 @@ function countCreditRows(rows: ClassifiedRow[], styles: SongStyles, isTitleStyle
   return count;
 }
 
+function createCommentRow(text: string): ClassifiedRow {
+  return { kind: 'comment', row: { text }, style: undefined, styleKey: '' };
+}
+
 function parseArtist(credit: string): string | undefined {
   const name = /^\((.*)\)$/.exec(credit)?.[1] ?? credit.replace(/^by:? /i, '');
   const isRemark = credit.startsWith('(') && /^\p{Ll}|^(?:\S+ ){4}/u.test(name);
@@ -82,7 +88,7 @@ function readCredits(creditRows: ClassifiedRow[]): { artist: string | undefined;
   const [credit = '', ...otherCredits] = text.trim().split(CREDIT_SEPARATOR_PATTERN);
   const artist = parseArtist(credit);
   if (artist === undefined) return { artist, commentRows };
-  const restRows = otherCredits.length > 0 ? [{ ...firstRow, row: { text: otherCredits.join(' · ') } }] : [];
+  const restRows = otherCredits.length > 0 ? [createCommentRow(otherCredits.join(' · '))] : [];
   return { artist, commentRows: [...restRows, ...commentRows.slice(index + (isWrapped ? 2 : 1))] };
 }
 
@@ -101,11 +107,13 @@ export function extractHeader(songRows: ClassifiedRow[], knownFields: SongFields
     .slice(0, title.startIndex)
     .filter(({ kind, style }) => kind === 'text' && (style?.fontSize ?? 0) >= (styles.mainLyricStyle?.fontSize ?? 0))
     .map((row): ClassifiedRow => ({ ...row, kind: 'comment' }));
-  const hasCredit = (artist ?? fields.artist ?? fields.author) !== undefined;
-  const [, titlePart, artistPart] =
-    (hasCredit ? null : /^(.+?)(?: (?:chords|tab) by | [-–—] | {5,})(.+)$/i.exec(title.text)) ?? [];
+  const creditedArtist = artist ?? parseArtist(title.credit);
+  const titleCreditRows = title.credit === '' || (!artist && creditedArtist) ? [] : [createCommentRow(title.credit)];
+  // With an artist of its own, a title keeps what follows its dash.
+  const hasCredit = (creditedArtist ?? fields.artist ?? fields.author) !== undefined;
+  const [, titlePart = title.text, artistPart] = (hasCredit ? null : TITLE_AND_ARTIST_PATTERN.exec(title.text)) ?? [];
   return {
-    fields: { title: titlePart ?? title.text, artist: artist ?? artistPart, ...fields },
-    bodyRows: [...notesAbove, ...commentRows, ...followingRows.slice(creditRowCount)],
+    fields: { title: titlePart.replace(/^["“]([^"“”]+)["”]$/, '$1'), artist: creditedArtist ?? artistPart, ...fields },
+    bodyRows: [...notesAbove, ...titleCreditRows, ...commentRows, ...followingRows.slice(creditRowCount)],
   };
 }

@@ -1,5 +1,5 @@
 import type { ChordReader, Token } from './chordReader';
-import { countTokens, isChordRow, rereadWords, tokenizeRow } from './chordRow';
+import { countTokens, hasNoChordMarker, isChordRow, rereadWords, tokenizeRow } from './chordRow';
 import type { Row } from './row';
 
 import { groupStyledWords, MIN_STYLED_CHORD_COUNT } from './styledWords';
@@ -12,7 +12,7 @@ export interface InlineRange {
 }
 
 const SQUARE_BRACKET_PATTERN = /\[([^[\]]{1,60})\]/g;
-const PARENTHESIS_PATTERN = /\(((?:[^()]|\([^()]{1,8}\)){1,40})\)/g;
+const PARENTHESIS_PATTERN = /\(([^()\s]{1,12}\([^()]{1,8}\)|[^()]{1,40})\)/g;
 /** A token that starts like a chord and is no plain word. It is kept as a chord, so that Review points at it. */
 const MISSPELLED_CHORD_PATTERN = /^[A-H](?![a-z]{2,}$)\S{0,12}$/;
 const MIN_PARENTHESIZED_CHORD_COUNT = 2;
@@ -41,7 +41,9 @@ function findParenthesisRanges({ text }: Row, reader: ChordReader): InlineRange[
   if (!text.includes('(')) return [];
   return findBracketedRanges(text, PARENTHESIS_PATTERN, (content) => {
     const tokens = tokenizeRow(content, reader);
-    return countTokens(tokens, 'chord') > 0 && countTokens(tokens, 'word') === 0 ? tokens : [];
+    return (countTokens(tokens, 'chord') > 0 || hasNoChordMarker(tokens)) && countTokens(tokens, 'word') === 0
+      ? tokens
+      : [];
   });
 }
 

@@ -1,10 +1,12 @@
 import type { ClassifiedRow } from './classifyRows';
-import { hasSameStyle } from './row';
+
 import type { SongStyles } from './songStyles';
 import { findMaximum } from './statistics';
 
 export interface Title {
   text: string;
+  /** What follows the title in its row in smaller type or after a wide gap, which is usually the artist. */
+  credit: string;
   /** The range of its rows. */
   startIndex: number;
   endIndex: number;
@@ -20,15 +22,38 @@ const MAX_PLAIN_TITLE_LENGTH = 70;
 /** A shorter title would not have been wrapped. */
 const MIN_WRAPPED_TITLE_LENGTH = 25;
 
-/** A song number or an initial in its own style is not part of the title. */
-function getTitleText({ row, style }: ClassifiedRow): string {
-  const firstBox = row.boxes?.[0];
-  const hasOrnament = firstBox && style && !hasSameStyle(firstBox, style);
-  return (hasOrnament ? row.text.replace(/^(?:\d+\.?|\S) {2,}/, '') : row.text).trim();
+const CREDIT_MAX_SIZE_RATIO = 0.85;
+
+/** The size of the row's first word. A song number or an initial before it may be larger. */
+function getFontSize(classifiedRow: ClassifiedRow | undefined): number {
+  const { text = '', boxes = [] } = classifiedRow?.row ?? {};
+  return boxes[Math.max(0, text.search(/\p{L}{2}/u))]?.fontSize ?? 0;
 }
 
-function canBeTitle({ kind, row }: ClassifiedRow): boolean {
-  return kind === 'text' && /[\p{L}\d]/u.test(row.text) && !/^\p{L}+: |^\d{1,3}$|^https?:/u.test(row.text);
+function splitTitleRow(titleRow: ClassifiedRow): { text: string; credit: string } {
+  const { text, boxes = [] } = titleRow.row;
+  const fontSize = getFontSize(titleRow);
+  const start = boxes[0] && boxes[0].fontSize !== fontSize ? (/^(?:\d+\.?|\S) {2,}/.exec(text)?.[0].length ?? 0) : 0;
+  // Small capitals are smaller too, but they continue a word.
+  const smallIndex = boxes.findIndex(
+    (box, index) =>
+      index > start &&
+      box.fontSize < fontSize * CREDIT_MAX_SIZE_RATIO &&
+      /^[ -]./.test(text.slice(index - 1, index + 1)),
+  );
+  const end = smallIndex < 0 ? text.length : smallIndex;
+  const [title = '', ...others] = text.slice(start, end).trim().split(/ {5,}/);
+  return {
+    text: title.replace(/[ -]+$/, ''),
+    credit: [...others, text.slice(end)]
+      .join(' ')
+      .replace(/^[ –-]+/, '')
+      .trim(),
+  };
+}
+
+function canBeTitle({ row }: ClassifiedRow): boolean {
+  return /[\p{L}\d]/u.test(row.text) && !/^\p{L}+: |^\d{1,3}$|^https?:/u.test(row.text);
 }
 
 /** A title in the lyric style is the first row, and is short, and does not begin a stanza. */
@@ -41,35 +66,43 @@ function isPlainTitle(rows: ClassifiedRow[], index: number): boolean {
   return !startsStanza && text.length <= MAX_PLAIN_TITLE_LENGTH && !text.endsWith(',');
 }
 
+function addWrappedRow(title: Title, rows: ClassifiedRow[]): Title {
+  // The line spacing of large type can pass for a stanza break.
+  const nextIndex = rows[title.endIndex]?.kind === 'blank' ? title.endIndex + 1 : title.endIndex;
+  const nextRow = rows[nextIndex];
+  const isWrapped =
+    title.text.length >= MIN_WRAPPED_TITLE_LENGTH &&
+    nextRow?.kind === 'text' &&
+    nextRow.styleKey === rows[title.startIndex]?.styleKey &&
+    !/^\(|^by /i.test(nextRow.row.text);
+  return isWrapped ? { ...title, text: `${title.text} ${nextRow.row.text}`, endIndex: nextIndex + 1 } : title;
+}
+
 /** Finds the title: the largest row before the first chord, or else the song's first row. */
 export function findTitle(rows: ClassifiedRow[], styles: SongStyles): Title | null {
+  const minLargeSize = (styles.mainLyricStyle?.fontSize ?? 0) * LARGE_TITLE_MIN_SIZE_RATIO;
+  // A title may name its key in brackets, which looks like an inline chord.
+  const isText = (row: ClassifiedRow) =>
+    row.kind === 'text' ||
+    (row.kind === 'inline' &&
+      row.line.text !== '' &&
+      !row.line.chords.some(({ pos }) => pos === 0) &&
+      getFontSize(row) > minLargeSize);
   const topRows = rows.slice(0, MAX_ROWS_BEFORE_TITLE);
-  const chordIndex = topRows.findIndex(({ kind }) => kind === 'chords' || kind === 'inline');
+  const chordIndex = topRows.findIndex((row) => row.kind === 'chords' || (row.kind === 'inline' && !isText(row)));
   const headRows = chordIndex < 0 ? topRows : topRows.slice(0, chordIndex);
-  const getFontSize = (row?: ClassifiedRow) => row?.style?.fontSize ?? 0;
-  const lyricFontSize = styles.mainLyricStyle?.fontSize ?? 0;
-  const largestRow = findMaximum(headRows.filter(canBeTitle), getFontSize);
-  const isLarge = getFontSize(largestRow) > lyricFontSize * LARGE_TITLE_MIN_SIZE_RATIO;
+  const largestRow = findMaximum(headRows.filter(isText).filter(canBeTitle), getFontSize);
+  const isLarge = getFontSize(largestRow) > minLargeSize;
   const titleRow = isLarge
     ? largestRow
     : headRows.find((row) => row.kind !== 'blank' && getFontSize(row) >= getFontSize(largestRow));
-  if (!titleRow || !canBeTitle(titleRow)) return null;
+  if (!titleRow || !isText(titleRow) || !canBeTitle(titleRow)) return null;
 
   const startIndex = rows.indexOf(titleRow);
   // A song number looks like a verse number, but a verse goes on in the next row.
   if (titleRow.leadingLabel && !isLarge && rows[startIndex + 1]?.kind !== 'blank') return null;
-  const isStyled = !styles.lyricKeys.has(titleRow.styleKey);
+  const isStyled = isLarge || !styles.lyricKeys.has(titleRow.styleKey);
   if (!isStyled && !isPlainTitle(rows, startIndex)) return null;
-  const text = getTitleText(titleRow);
-  const nextIndex = rows[startIndex + 1]?.kind === 'blank' ? startIndex + 2 : startIndex + 1;
-  const nextRow = rows[nextIndex];
-  const isWrapped =
-    isLarge &&
-    text.length >= MIN_WRAPPED_TITLE_LENGTH &&
-    nextRow?.kind === 'text' &&
-    nextRow.styleKey === titleRow.styleKey &&
-    !/^\(|^by /i.test(nextRow.row.text);
-  return isWrapped
-    ? { text: `${text} ${nextRow.row.text}`, startIndex, endIndex: nextIndex + 1, isStyled }
-    : { text, startIndex, endIndex: startIndex + 1, isStyled };
+  const title = { ...splitTitleRow(titleRow), startIndex, endIndex: startIndex + 1, isStyled };
+  return isLarge ? addWrappedRow(title, rows) : title;
 }

@@ -1,11 +1,13 @@
 import type { Glyph, GlyphFont } from './glyph';
+import { findMislabeledSpace } from './mislabeledSpaces';
 
 /** Stands for a character that the PDF does not map to Unicode. */
 export const UNREADABLE_TEXT = '\ufffd';
 /** Stands for any pictogram, such as the dot of a chord diagram. */
 export const PICTOGRAM_TEXT = '●';
 
-const PICTOGRAM_FONT_PATTERN = /dingbat|wingding|webding|awesome|icons|fretboard|ForChordPro|ChordProSymbols/i;
+const PICTOGRAM_FONT_PATTERN =
+  /dingbat|wingding|webding|awesome|icons|fretboard|ukechord|chordette|GCEA|ForChordPro|ChordProSymbols/i;
 const TEX_MATH_FONT_PATTERN = /^(?:CMMI|LMMathItalic)/;
 const TEX_MATH_TEXTS: Partial<Record<string, string>> = { '[': '♭', ']': '♯' };
 /** TeX's text encodings put ligatures on control codes. Its bitmap fonts have no other mapping. */
@@ -50,36 +52,67 @@ function isCenteredOn(accent: Glyph, letter: Glyph): boolean {
   return isNear && center > letter.x && center < letter.x + letter.width && /^\p{L}$/u.test(letter.text);
 }
 
-function addAccent(letter: Glyph, combiningMark: string): Glyph {
+function isCombiningMark(text: string): boolean {
+  return text >= '\u0300' && text <= '\u036f';
+}
+
+function addAccent(letter: Glyph, combiningMark = ''): Glyph {
   return { ...letter, text: (letter.text.replace('ı', 'i') + combiningMark).normalize('NFC') };
 }
 
-/** Returns `previous` and `glyph` as one glyph if one of them is an accent on the other. TeX draws the accent first. */
-function combineAccent(previous: Glyph, glyph: Glyph): Glyph | null {
-  const leadingAccent = COMBINING_ACCENTS[previous.text];
-  if (leadingAccent && isCenteredOn(previous, glyph)) return addAccent(glyph, leadingAccent);
-  const trailingAccent = COMBINING_ACCENTS[glyph.text];
-  if (trailingAccent && isCenteredOn(glyph, previous)) return addAccent(previous, trailingAccent);
-  return glyph.text >= '\u0300' && glyph.text <= '\u036f' ? addAccent(previous, glyph.text) : null;
+/** A font's character with its reading, which is worked out once for all its glyphs. */
+interface Character {
+  sample: Glyph;
+  count: number;
+  text: string;
+  /** The combining mark, if the character is an accent. */
+  accent: string | undefined;
+}
+
+/** Returns the character of each glyph. */
+function readCharacters(glyphs: Glyph[]): Character[] {
+  const charactersByFont = new Map<GlyphFont, Map<string, Character>>();
+  let font: GlyphFont | undefined;
+  let fontCharacters = new Map<string, Character>();
+  const characters = glyphs.map((glyph) => {
+    if (glyph.font !== font) {
+      font = glyph.font;
+      fontCharacters = charactersByFont.get(font) ?? new Map<string, Character>();
+      charactersByFont.set(font, fontCharacters);
+    }
+    let character = fontCharacters.get(glyph.text);
+    if (!character) {
+      const text = normalizeText(glyph);
+      character = { sample: glyph, count: 0, text, accent: isCombiningMark(text) ? text : COMBINING_ACCENTS[text] };
+      fontCharacters.set(glyph.text, character);
+    }
+    character.count++;
+    return character;
+  });
+  for (const usedCharacters of charactersByFont.values()) {
+    const space = usedCharacters.get(findMislabeledSpace(usedCharacters) ?? '');
+    if (space) space.text = ' ';
+  }
+  return characters;
 }
 
 /** Gives each glyph the text that a reader sees: ligatures are spelled out and accents joined to their letters. */
 export function normalizeGlyphs(glyphs: Glyph[]): Glyph[] {
-  const textsByFont = new Map<GlyphFont, Map<string, string>>();
   const normalizedGlyphs: Glyph[] = [];
-  for (const glyph of glyphs) {
-    let texts = textsByFont.get(glyph.font);
-    if (!texts) textsByFont.set(glyph.font, (texts = new Map<string, string>()));
-    let text = texts.get(glyph.text);
-    if (text === undefined) texts.set(glyph.text, (text = normalizeText(glyph)));
+  let previous: Glyph | undefined;
+  let previousAccent: string | undefined;
+  readCharacters(glyphs).forEach(({ text, accent }, index) => {
+    let glyph = glyphs[index] as Glyph;
     if (text === '' || !(glyph.fontSize > 0) || !Number.isFinite(glyph.x + glyph.y + glyph.width + glyph.fontSize))
-      continue;
-
-    const normalizedGlyph = text === glyph.text ? glyph : { ...glyph, text };
-    const previous = normalizedGlyphs[normalizedGlyphs.length - 1];
-    const accentedGlyph = previous && combineAccent(previous, normalizedGlyph);
-    if (accentedGlyph) normalizedGlyphs[normalizedGlyphs.length - 1] = accentedGlyph;
-    else normalizedGlyphs.push(normalizedGlyph);
-  }
+      return;
+    if (text !== glyph.text) glyph = { ...glyph, text };
+    // TeX draws an accent before its letter; other producers draw it after.
+    const isAccented = previous && previousAccent && isCenteredOn(previous, glyph);
+    const isAccent = previous && accent && (isCombiningMark(text) || isCenteredOn(glyph, previous));
+    if (isAccented || isAccent) normalizedGlyphs.pop();
+    previous = isAccented ? addAccent(glyph, previousAccent) : isAccent ? addAccent(previous as Glyph, accent) : glyph;
+    previousAccent = previous === glyph ? accent : undefined;
+    normalizedGlyphs.push(previous);
+  });
   return normalizedGlyphs;
 }

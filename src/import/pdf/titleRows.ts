@@ -1,7 +1,7 @@
 import { parseMetadataRow } from '../lines/metadata';
 import { getMainBox, type Row } from '../lines/row';
 import { parseLabelPrefix, parseSectionLabel } from '../lines/sectionLabel';
-import { countWhere, findMaximum, groupBy } from '../lines/statistics';
+import { countWhere, findMaximum, getQuantile, groupBy } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
 
 export interface DocumentRow {
@@ -16,6 +16,8 @@ export interface DocumentRow {
 
 /** A title this much larger than the lyrics starts a song anywhere. Any other title must start a page. */
 const TITLE_MIN_SIZE_RATIO = 1.12;
+const PAGE_HEADING_MIN_SIZE_RATIO = 1.25;
+const MAX_HEADING_ROW_INDEX = 3;
 export const MAX_HEADER_ROW_COUNT = 5;
 const BRACKETED_CHORD_PATTERN = /[[(][A-H][#b]?(?:m|\d|sus|\/|[\])])/;
 
@@ -42,7 +44,8 @@ export function describeRow(row: Row, pageRowIndex: number, isChordWord: ChordWo
 function canBeTitle({ row: { text } }: DocumentRow): boolean {
   const isLabel = parseSectionLabel(text) !== null || parseLabelPrefix(text) !== null || text.endsWith(':');
   const hasWords =
-    /\p{L}{2}/u.test(text.replace(/\b[A-H]\S{0,2}(?!\S)/g, '')) && !/^[([]|\[[A-H]\S{0,6}\]\S*\s*\p{L}/u.test(text);
+    /\p{L}{2}/u.test(text.replace(/\b[A-H]\S{0,2}(?!\S)/g, '')) &&
+    !/^[([][^()[\]]*[)\]]$|\[[A-H]\S{0,6}\]\S*\s*\p{L}/u.test(text);
   return hasWords && !isLabel && parseMetadataRow(text)?.remainder !== '';
 }
 
@@ -53,6 +56,25 @@ function findFirstTitle(rows: DocumentRow[], isSungRow: (row: DocumentRow) => bo
   const headRows =
     firstChordIndex < 0 ? rows.slice(0, MAX_HEADER_ROW_COUNT) : rows.slice(pageStartIndex, firstChordIndex);
   return findMaximum(headRows.filter(canBeTitle), ({ fontSize }) => fontSize);
+}
+
+/** A set may join files with different fonts, so a heading far larger than the rest of its page is a title too. */
+function findPageHeading(rows: DocumentRow[], startIndex: number): number | undefined {
+  let endIndex = startIndex + 1;
+  while (rows[endIndex]?.pageRowIndex) endIndex++;
+  const pageRows = rows.slice(startIndex, endIndex);
+  const heading = findMaximum(pageRows, ({ fontSize }) => fontSize);
+  const medianFontSize =
+    getQuantile(
+      pageRows.map(({ fontSize }) => fontSize),
+      0.5,
+    ) ?? 0;
+  const isHeading =
+    heading &&
+    heading.pageRowIndex < MAX_HEADING_ROW_INDEX &&
+    heading.fontSize >= medianFontSize * PAGE_HEADING_MIN_SIZE_RATIO;
+  const hasChordsAbove = pageRows.slice(0, (heading?.pageRowIndex ?? 0) + 1).some(({ hasChords }) => hasChords);
+  return isHeading && !hasChordsAbove && canBeTitle(heading) ? startIndex + heading.pageRowIndex : undefined;
 }
 
 /** Finds the rows that look like the first song's title, by their index. */
@@ -69,6 +91,10 @@ export function findTitleIndexes(rows: DocumentRow[]): Set<number> {
     rows.slice(index, index + MAX_HEADER_ROW_COUNT).some(({ row }) => parseMetadataRow(row.text)?.fields.key);
   const titleIndexes = new Set<number>();
   rows.forEach((row, index) => {
+    if (row.pageRowIndex === 0) {
+      const headingIndex = findPageHeading(rows, index);
+      if (headingIndex !== undefined) titleIndexes.add(headingIndex);
+    }
     if (row.typeface !== firstTitle?.typeface || isSungRow(row)) return;
     const startsPage = row.pageRowIndex === 0 && (row.typeface !== bodyRow?.typeface || hasKeyBelow(index));
     if ((row === firstTitle || isLarge(row) || startsPage) && canBeTitle(row)) titleIndexes.add(index);
