@@ -23,3 +23,7 @@ test.each([
 test('the slash of a six-nine chord is not a bass', () => {
   expect(parseChord('F6/9/A')).toMatchObject({ suffix: '6/9', bass: { letter: 'A', accidental: 0 } });
 });
+
+test.each(['D7(stop)', 'Am(Hold)', 'G-hold'])('the cue of %s is not part of its suffix', (token) => {
+  expect(parseChord(token).closing).toMatch(/stop|hold/i);
+});

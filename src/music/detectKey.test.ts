@@ -16,3 +16,7 @@ test.each([
 test('a song without chords is in C', () => {
   expect(formatKey(detectKey([]))).toBe('C');
 });
+
+test('secondary dominants do not turn a major song into its relative minor', () => {
+  expect(formatKey(detectKey('E A B7 E G# C#m G# C#m A F#m B7 E'.split(' ').map(parseChord)))).toBe('E');
+});

@@ -1,6 +1,7 @@
 import type { Chord } from './chord';
 import { analyzeSuffix, type ChordQuality } from './chordStructure';
 import { spellKey, type Key, type Mode } from './key';
+import { memoize } from './memoize';
 import { getPitchClass, SEMITONES_PER_OCTAVE, toPitchClass } from './note';
 
 type QualitiesByRoot = Record<Mode, Partial<Record<number, ChordQuality[]>>>;
@@ -44,43 +45,44 @@ interface ChordUsage {
   boundaryBonus: number;
 }
 
+const getQuality = memoize((suffix) => analyzeSuffix(suffix).quality);
+const ALL_KEYS = (['major', 'minor'] as const).flatMap((mode) =>
+  Array.from({ length: SEMITONES_PER_OCTAVE }, (_, pitchClass) => spellKey(pitchClass, mode)),
+);
+
 function countUsages(chords: Chord[]): ChordUsage[] {
-  const usages = new Map<string, ChordUsage>();
+  const usages: ChordUsage[] = [];
   chords.forEach(({ root, suffix, bass }, index) => {
-    const pitchClass = getPitchClass(root);
-    const isInverted = bass !== null;
-    const name = `${pitchClass} ${suffix} ${isInverted}`;
-    const usage = usages.get(name) ?? {
-      pitchClass,
-      isInverted,
-      quality: analyzeSuffix(suffix).quality,
-      share: 0,
-      boundaryBonus: 0,
-    };
+    const [pitchClass, quality, isInverted] = [getPitchClass(root), getQuality(suffix), bass !== null];
+    let usage = usages.find(
+      (other) => other.pitchClass === pitchClass && other.quality === quality && other.isInverted === isInverted,
+    );
+    if (!usage) usages.push((usage = { pitchClass, quality, isInverted, share: 0, boundaryBonus: 0 }));
     usage.share += 1 / chords.length;
     if (index === 0) usage.boundaryBonus += FIRST_CHORD_BONUS;
     if (index === chords.length - 1) usage.boundaryBonus += LAST_CHORD_BONUS;
-    usages.set(name, usage);
   });
-  return [...usages.values()];
+  return usages;
 }
 
 function getRole(
   { pitchClass, quality, isInverted }: ChordUsage,
-  key: Key,
+  tonicPitchClass: number,
+  mode: Mode,
 ): 'tonic' | 'diatonic' | 'borrowed' | 'foreign' {
-  const semitones = toPitchClass(pitchClass - getPitchClass(key.tonic));
-  const diatonicQualities = DIATONIC_QUALITIES[key.mode][semitones];
+  const semitones = toPitchClass(pitchClass - tonicPitchClass);
+  const diatonicQualities = DIATONIC_QUALITIES[mode][semitones];
   if (diatonicQualities && (diatonicQualities.includes(quality) || THIRDLESS_QUALITIES.includes(quality))) {
     return semitones === 0 && !isInverted ? 'tonic' : 'diatonic';
   }
-  return BORROWED_QUALITIES[key.mode][semitones]?.includes(quality) ? 'borrowed' : 'foreign';
+  return BORROWED_QUALITIES[mode][semitones]?.includes(quality) ? 'borrowed' : 'foreign';
 }
 
 function scoreKey(usages: ChordUsage[], key: Key): number {
   let score = key.mode === 'major' ? MAJOR_MODE_BONUS : 0;
+  const tonicPitchClass = getPitchClass(key.tonic);
   for (const usage of usages) {
-    const role = getRole(usage, key);
+    const role = getRole(usage, tonicPitchClass, key.mode);
     if (role === 'tonic') score += usage.share * (1 + TONIC_WEIGHT) + usage.boundaryBonus;
     else if (role === 'diatonic') score += usage.share;
     else if (role === 'borrowed') score += usage.share * BORROWED_WEIGHT;
@@ -102,15 +104,15 @@ export function chooseKey(chords: Chord[], firstCandidate: Key, otherCandidates:
 
 /** Returns the best fit among the 24 keys, spelled as `chords` spell its tonic. A tie goes to the major key. */
 export function detectKey(chords: Chord[]): Key {
-  const allKeys = (['major', 'minor'] as const).flatMap((mode) =>
-    Array.from({ length: SEMITONES_PER_OCTAVE }, (_, pitchClass) => spellKey(pitchClass, mode)),
-  );
-  const bestKey = chooseKey(chords, spellKey(0, 'major'), allKeys);
+  const bestKey = chooseKey(chords, spellKey(0, 'major'), ALL_KEYS);
   const tonicChord = chords.find((chord) => getPitchClass(chord.root) === getPitchClass(bestKey.tonic));
   return { tonic: tonicChord?.root ?? bestKey.tonic, mode: bestKey.mode };
 }
 
 /** The share of `chords`, from 0 to 1, that are neither diatonic to `key` nor commonly borrowed in it. */
 export function getForeignChordShare(chords: Chord[], key: Key): number {
-  return countUsages(chords).reduce((share, usage) => share + (getRole(usage, key) === 'foreign' ? usage.share : 0), 0);
+  return countUsages(chords).reduce(
+    (share, usage) => share + (getRole(usage, getPitchClass(key.tonic), key.mode) === 'foreign' ? usage.share : 0),
+    0,
+  );
 }

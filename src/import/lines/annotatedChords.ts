@@ -1,5 +1,5 @@
 import type { ChordReader, Token } from './chordReader';
-import type { Row } from './row';
+import { getRowStyle, type Row } from './row';
 
 const SCRIPT_MAX_SIZE_RATIO = 0.85;
 
@@ -7,9 +7,10 @@ const SCRIPT_MAX_SIZE_RATIO = 0.85;
  * Reads a row of chords with raised remarks that are no suffix, such as a G with `1/2 bar`. Each chord becomes a token
  * of its own, so that it transposes. Returns null for any other row.
  */
-export function readAnnotatedChords({ text, boxes }: Row, tokens: Token[], reader: ChordReader): Token[] | null {
+export function readAnnotatedChords(row: Row, tokens: Token[], reader: ChordReader): Token[] | null {
+  const { text, boxes } = row;
   const fontSize = boxes?.[0]?.fontSize;
-  if (!boxes || fontSize === undefined || !/^[A-H]/.test(text)) return null;
+  if (!boxes || fontSize === undefined || !getRowStyle(row).isMixed) return null;
   const isScript = (index: number) => (boxes[index]?.fontSize ?? fontSize) < fontSize * SCRIPT_MAX_SIZE_RATIO;
   const splitTokens: Token[] = [];
   let hasRemark = false;

@@ -1,4 +1,5 @@
 import { formatChord, MAX_CHORD_LENGTH } from '../../music/chord';
+import { memoize } from '../../music/memoize';
 import type { Notation } from '../../music/notation';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
 import { isMarker } from '../../song/marker';
@@ -29,7 +30,7 @@ export interface ChordReader {
 /** A longer word is a rule of dashes or a URL, and splitting it would be slow. */
 const MAX_GLUED_WORD_LENGTH = 80;
 const SEPARATOR_PATTERN =
-  /^(?:[|‖:/\\.·•*%,;~_>↓↑→–—-]+|\(?[x×]\d+\)?$|\(\d+[x×]\)$|N\.C\.|\([^()]*[a-z]{3}[^()]*\)$|\([A-Z]{3,}\)$|[()[\]])/;
+  /^(?:[|‖:/\\.·•*%,;~_>↓↑→–—-]+|\(?[x×]\d+\)?$|\(\d+[x×]\)$|N\.C\.|\((?!add|no|omit)[^()]*[a-z]{3}[^()]*\)$|\([A-Z]{3,}\)$|[()[\]])/;
 const SEPARABLE_PATTERN = /[^\p{L}]/u;
 /** Typed on a Cyrillic keyboard, these look like note names. */
 const CYRILLIC_HOMOGLYPHS = 'АВСЕН';
@@ -94,20 +95,16 @@ function readWord(word: string, dialect: ChordDialect, isAmongChords: boolean): 
   return createToken(word, tokens?.length || isMarker(word) ? 'marker' : 'word');
 }
 
-function memoize(read: (word: string) => Token[]): (word: string) => Token[] {
-  const cache = new Map<string, Token[]>();
-  return (word) => {
-    let tokens = cache.get(word);
-    if (!tokens) cache.set(word, (tokens = read(word)));
-    return tokens;
-  };
-}
+const readersByDialect = new Map<string, ChordReader>();
 
-/** The reader memoizes, since a song repeats few chords. */
+/** Readers memoize and are shared, since songs repeat few chords. */
 export function createChordReader(dialect: ChordDialect): ChordReader {
+  const dialectKey = `${dialect.notation} ${dialect.allowsLowercase}`;
   const lenientDialect = { ...dialect, allowsLowercase: dialect.allowsLowercase || dialect.notation === 'english' };
-  return {
+  const reader = readersByDialect.get(dialectKey) ?? {
     readWord: memoize((word) => readWord(word, dialect, false)),
     readChordRowWord: memoize((word) => readWord(word, lenientDialect, true)),
   };
+  readersByDialect.set(dialectKey, reader);
+  return reader;
 }

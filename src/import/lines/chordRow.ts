@@ -24,10 +24,13 @@ function appendTokens(tokens: Token[], wordTokens: Token[], offset: number): voi
 /** Splits a row into chords, markers and words. A remark in parentheses is one marker; `(G C D)` is three chords. */
 export function tokenizeRow(text: string, reader: ChordReader): Token[] {
   const tokens: Token[] = [];
-  for (const { 0: phrase, index } of text.matchAll(WORD_PATTERN)) {
+  let end = 0;
+  for (const phrase of text.match(WORD_PATTERN) ?? []) {
+    const index = text.indexOf(phrase, end);
+    end = index + phrase.length;
     if (!phrase.includes(' ')) appendTokens(tokens, reader.readWord(phrase), index);
     else if (!phrase.startsWith('(') || isRemark(phrase, reader)) {
-      tokens.push({ text: phrase, kind: 'marker', start: index, end: index + phrase.length });
+      tokens.push({ text: phrase, kind: 'marker', start: index, end });
     } else {
       for (const word of phrase.matchAll(/\S+/g)) appendTokens(tokens, reader.readWord(word[0]), index + word.index);
     }
@@ -47,8 +50,9 @@ export function hasChordShape(text: string): boolean {
 /** A word with the shape of a chord does not count against the row. */
 export function isChordRow(tokens: Token[]): boolean {
   const chordCount = countTokens(tokens, 'chord');
+  if (chordCount === 0) return false;
   const wordCount = countWhere(tokens, ({ kind, text }) => kind === 'word' && !hasChordShape(text));
-  return chordCount > 0 && chordCount / (chordCount + wordCount) >= MIN_CHORD_SHARE;
+  return chordCount / (chordCount + wordCount) >= MIN_CHORD_SHARE;
 }
 
 /** Whether `tokens` are markers only, and one of them is `N.C.`. */

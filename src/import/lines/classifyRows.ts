@@ -5,7 +5,7 @@ import { countTokens, hasNoChordMarker, isChordRow, rereadWords, tokenizeRow } f
 import { findEdgeRanges, findInlineRanges } from './inlineChords';
 import { createInlineLine } from './inlineLine';
 import { parseMetadataRow } from './metadata';
-import { isBlankRow, getMainBox, getStyleKey, type CharacterBox, type Row } from './row';
+import { getRowStyle, isBlankRow, type CharacterBox, type Row } from './row';
 import { parseSectionLabel } from './sectionLabel';
 import { isRule, isTablature } from './specialRows';
 import { splitLabel } from './splitLabel';
@@ -60,11 +60,12 @@ export function classifyRows(sourceRows: Row[], reader: ChordReader): Classified
   );
 
   return tokenizedRows.map(({ row, leadingLabel, tokens, role }, index) => {
-    const style = getMainBox(row);
-    const common = { row, leadingLabel, style, styleKey: getStyleKey(style) };
+    const { style, styleKey } = getRowStyle(row);
     let ranges = role.kind === 'tab' ? [] : (rangesByRow[index] ?? []);
-    if (ranges.length === 0 && role.kind === 'text') ranges = findEdgeRanges(row, tokens);
-    if (ranges.length === 0 || parseMetadataRow(row.text)?.remainder === '') return { ...common, ...role };
-    return { ...common, kind: 'inline', line: createInlineLine(row.text, ranges, reader) };
+    const isUnderChords = tokenizedRows[index - 1]?.role.kind === 'chords';
+    if (ranges.length === 0 && role.kind === 'text' && !isUnderChords) ranges = findEdgeRanges(row, tokens);
+    if (ranges.length === 0 || parseMetadataRow(row.text)?.remainder === '')
+      return { row, leadingLabel, style, styleKey, ...role };
+    return { row, leadingLabel, style, styleKey, kind: 'inline', line: createInlineLine(row.text, ranges, reader) };
   });
 }

@@ -1,10 +1,11 @@
-import { parseChord } from '../../music/chord';
+import { memoize } from '../../music/memoize';
+import type { Notation } from '../../music/notation';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
 import { NOTE_START_PATTERN, type ChordDialect } from './chordReader';
 import { countWhere } from './statistics';
 
-const WORD_SEPARATOR_PATTERN = /[\s|[\]]+/;
-const BRACKETED_PATTERN = /\[([^[\]]{1,40})\]|(?<=\p{L}\s?)\((\S{1,12}?)\)(?=\s?\p{L})/gu;
+const WORD_PATTERN = /[^\s|[\]]+/g;
+const BRACKETED_PATTERN = /\[[^[\]]{1,40}\]|\([^()\s]{1,12}\)(?=\s?\p{L})/gu;
 const LATIN_NAME_PATTERN = /^\(?(d[oó]|r[eé]|mi|f[aá]|sol|l[aá]|si)/i;
 const GERMAN_NAME_PATTERN = /^\(?(?:[Hh]|[CDFGAcdfga]is|[DGdg]es|[EA]s(?!us))|\/[Hh]$/;
 const BARE_LOWERCASE_PATTERN = /^[a-g]#?7?$/;
@@ -12,26 +13,32 @@ const BARE_LOWERCASE_PATTERN = /^[a-g]#?7?$/;
 const GERMAN_NAMING_LANGUAGE_PATTERN = /\b(?:und|ich|nicht|ist|och|jeg)\b|[ßřěůłżőű]/i;
 /** Fewer distinct lowercase names than this are sung syllables, such as `la la la`. */
 const MIN_LOWERCASE_NAME_COUNT = 3;
-const MIN_CANDIDATE_SHARE = 0.75;
+const MAX_OTHER_WORD_SHARE = 0.25;
 
-/** Whether `word` is a chord in some notation. */
+/** The first notation in which `word` is a chord. */
+const findNotation = memoize((word): Notation | null => {
+  if (!NOTE_START_PATTERN.test(word)) return null;
+  return (['english', 'latin', 'german'] as const).find((notation) => parseNotatedChord(word, notation)) ?? null;
+});
+
 export function isChordInAnyNotation(word: string): boolean {
-  return (
-    NOTE_START_PATTERN.test(word) && Boolean(parseNotatedChord(word, 'latin') ?? parseNotatedChord(word, 'german'))
-  );
+  return findNotation(word) !== null;
 }
 
 /** Returns the possible chords of a row that consists of them, or else those in its brackets. */
 function listCandidates(text: string): string[] {
-  const words = text.split(WORD_SEPARATOR_PATTERN).filter((word) => /[A-Za-z]/.test(word) && !word.endsWith(':'));
-  const noteWords = words.filter((word) => NOTE_START_PATTERN.test(word));
-  const minCount = words.length * MIN_CANDIDATE_SHARE;
-  const chords = noteWords.length >= minCount ? noteWords.filter(isChordInAnyNotation) : [];
-  if (chords.length >= minCount) return chords;
-  const bracketedWords = [...text.matchAll(BRACKETED_PATTERN)].flatMap((match) =>
-    (match[1] ?? match[2] ?? '').split(' '),
-  );
-  return bracketedWords.filter(isChordInAnyNotation);
+  const words = text.match(WORD_PATTERN) ?? [];
+  const chords: string[] = [];
+  let otherWordCount = 0;
+  for (const word of words) {
+    if (isChordInAnyNotation(word)) chords.push(word);
+    else if (/[A-Za-z]/.test(word) && !word.endsWith(':')) otherWordCount++;
+    if (otherWordCount > words.length * MAX_OTHER_WORD_SHARE) break;
+  }
+  if (otherWordCount <= (chords.length + otherWordCount) * MAX_OTHER_WORD_SHARE) return chords;
+  if (!text.includes('[') && !text.includes('(')) return [];
+  const bracketedTexts = text.match(BRACKETED_PATTERN) ?? [];
+  return bracketedTexts.flatMap((bracketedText) => bracketedText.slice(1, -1).split(' ')).filter(isChordInAnyNotation);
 }
 
 function countDistinctLatinNames(chords: string[]): number {
@@ -41,8 +48,8 @@ function countDistinctLatinNames(chords: string[]): number {
 /** A B beside F and no sharp chord is a B flat, where the lyrics are in a language that names it so. */
 function hasGermanB(chords: string[], texts: string[]): boolean {
   const hasChord = (pattern: RegExp) => chords.some((chord) => pattern.test(chord));
-  const isFlatKey = hasChord(/^(?:F7?|Gm7?)$/) && !hasChord(/^(?:Bb|Bm|B7|E7?$|[A-G]#)/);
-  return hasChord(/^B$/) && isFlatKey && texts.some((text) => GERMAN_NAMING_LANGUAGE_PATTERN.test(text));
+  const isFlatKey = chords.includes('B') && hasChord(/^(?:F7?|Gm7?)$/) && !hasChord(/^(?:Bb|Bm|B7|E7?$|[A-G]#)/);
+  return isFlatKey && texts.some((text) => GERMAN_NAMING_LANGUAGE_PATTERN.test(text));
 }
 
 function isLowercase(chord: string): boolean {
@@ -50,7 +57,7 @@ function isLowercase(chord: string): boolean {
 }
 
 function detectLatinDialect(candidates: string[], englishCount: number): ChordDialect | null {
-  const latinChords = candidates.filter((chord) => !parseChord(chord) && parseNotatedChord(chord, 'latin'));
+  const latinChords = candidates.filter((chord) => findNotation(chord) === 'latin');
   const allowsLowercase = countDistinctLatinNames(latinChords.filter(isLowercase)) >= MIN_LOWERCASE_NAME_COUNT;
   const chords = allowsLowercase ? latinChords : latinChords.filter((chord) => !isLowercase(chord));
   // One bare name alone may be sung: `La La La`.
@@ -59,6 +66,8 @@ function detectLatinDialect(candidates: string[], englishCount: number): ChordDi
 }
 
 function isGerman(candidatesByRow: string[][], englishChords: string[], texts: string[]): boolean {
+  if (candidatesByRow.every((row) => row.every((chord) => findNotation(chord) === 'english')))
+    return hasGermanB(englishChords, texts);
   // A lone `a` or `Es` is a word. Beside a certain chord it is a chord.
   const chords = candidatesByRow.filter((row) => row.some((chord) => /^\(?[A-H](?![a-z])|^[A-H]m/.test(chord))).flat();
   const countMatches = (pattern: RegExp) => countWhere(chords, (chord) => pattern.test(chord));
@@ -72,7 +81,7 @@ function isGerman(candidatesByRow: string[][], englishChords: string[], texts: s
 export function detectDialect(texts: string[]): ChordDialect {
   const candidatesByRow = texts.map(listCandidates);
   const candidates = candidatesByRow.flat();
-  const englishChords = candidates.filter((chord) => parseChord(chord));
+  const englishChords = candidates.filter((chord) => findNotation(chord) === 'english');
   const latinDialect = detectLatinDialect(candidates, englishChords.length);
   if (latinDialect) return latinDialect;
   if (isGerman(candidatesByRow, englishChords, texts)) return { notation: 'german', allowsLowercase: true };

@@ -1,6 +1,7 @@
 import { MAX_ARTIST_LENGTH } from '../../song/song';
 import type { ClassifiedRow } from './classifyRows';
 import { parseMetadataRow, type SongFields } from './metadata';
+import { keepText } from './row';
 import { collectStyles, type SongStyles } from './songStyles';
 import { findTitle } from './title';
 
@@ -11,7 +12,7 @@ const MIN_WRAPPED_CREDIT_LENGTH = 55;
 const HEADER_TEXT_PATTERN = /^\p{Lu}[\p{L} ]{1,20}: +\S|https?:\/\/|^[Bb]y \p{Lu}/u;
 /** A labeled value, an address, a reference to a hymnal, or a playing instruction. */
 const NOT_ARTIST_PATTERN =
-  /^[^\p{L}\d'‘"“]|^\P{L}*$|^[\p{L} ]+:|https?:|www\.|\b(?:n|no|p)\. ?\d|\b(?:strum|slowly|moderately|intro|chords?|notes?|play|capo)\b/iu;
+  /^[^\p{L}\d'‘"“]|^\P{L}*$|^[\p{L} ]+:|https?:|www\.|\b(?:n|no|p)\. ?\d|\b(?:strum|slowly|moderately|intro|verse|chords?|notes?|play|capo)\b/iu;
 /** `Title - Artist` and `Title Chords by Artist`. A bare `by` needs a title in quotes or capitals: `Stand by Me`. */
 const TITLE_AND_ARTIST_PATTERN = /^(.+?)(?: (?:[Cc]hords|[Tt]ab) by | - | ?[–—] |(?<=["”]|\p{Lu}{2}) by )(.+)$/u;
 const CREDIT_SEPARATOR_PATTERN = / {3,}| [·|•] /;
@@ -37,7 +38,7 @@ function extractFields(rows: ClassifiedRow[], knownFields: SongFields): SongHead
     );
     fields = { ...metadata.fields, ...fields };
     if (isChange) return [{ ...classifiedRow, kind: 'comment' }];
-    return metadata.remainder === '' ? [] : [{ ...classifiedRow, row: { text: metadata.remainder } }];
+    return metadata.remainder === '' ? [] : [{ ...classifiedRow, row: keepText(row, metadata.remainder) }];
   });
   return { fields, bodyRows };
 }

@@ -2,6 +2,7 @@ import type { ChordReader, Token } from './chordReader';
 import { countTokens, hasNoChordMarker, isChordRow, rereadWords, tokenizeRow } from './chordRow';
 import type { Row } from './row';
 
+import { countWhere } from './statistics';
 import { groupStyledWords, MIN_STYLED_CHORD_COUNT } from './styledWords';
 
 /** A range of a row's text that holds chords instead of lyrics. */
@@ -66,15 +67,23 @@ function findStyledRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReade
 
 /**
  * Finds the chords that stand within the lyrics, for each row. Square brackets or a style of their own
- * mark them. Parentheses mark them only in a song that uses those more than square brackets.
+ * mark them. Parentheses mark them only in a song that uses those more than square brackets and chord rows.
  */
 export function findInlineRanges(rows: Row[], isLyricRow: boolean[], reader: ChordReader): InlineRange[][] {
   const countInLyrics = (rangesByRow: InlineRange[][]) =>
     rangesByRow.reduce((count, ranges, index) => count + (isLyricRow[index] ? ranges.length : 0), 0);
   const bracketed = rows.map((row) => findSquareBracketRanges(row, reader));
   const parenthesized = rows.map((row) => findParenthesisRanges(row, reader));
-  const bracketedCount = countInLyrics(bracketed);
-  if (countInLyrics(parenthesized) >= Math.max(MIN_PARENTHESIZED_CHORD_COUNT, bracketedCount + 1)) {
+  const countChordRows = () =>
+    countWhere(
+      rows,
+      (row, index) => !isLyricRow[index] && !/[([]/.test(row.text) && isChordRow(tokenizeRow(row.text, reader)),
+    );
+  const parenthesizedCount = countInLyrics(parenthesized);
+  if (
+    parenthesizedCount >= MIN_PARENTHESIZED_CHORD_COUNT &&
+    parenthesizedCount > countInLyrics(bracketed) + countChordRows()
+  ) {
     return parenthesized.map((ranges, index) => (ranges.length > 0 ? ranges : (bracketed[index] ?? [])));
   }
   const styled = findStyledRanges(rows, isLyricRow, reader);
@@ -90,6 +99,7 @@ export function findInlineRanges(rows: Row[], isLyricRow: boolean[], reader: Cho
  * A lone chord needs a wide gap and a name that is no word.
  */
 export function findEdgeRanges({ text }: Row, tokens: Token[]): InlineRange[] {
+  if (tokens.every(({ kind }) => kind !== 'chord')) return [];
   const firstWordIndex = tokens.findIndex(({ kind }) => kind === 'word');
   const lastWordIndex = tokens.findLastIndex(({ kind }) => kind === 'word');
   return [tokens.slice(0, Math.max(0, firstWordIndex)), tokens.slice(lastWordIndex + 1)].flatMap(

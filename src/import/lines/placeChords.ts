@@ -1,6 +1,6 @@
 import type { PlacedChord } from '../../song/line';
 import type { Token } from './chordReader';
-import { getLeft, getRight, type Row } from './row';
+import { getLeft, getRight, MAX_GAP_SPACE_COUNT, type Row } from './row';
 
 /** A chord that starts this close before a letter is on that letter: both have side bearings and rounding errors. */
 const LEFT_EDGE_TOLERANCE_EM = 0.12;
@@ -19,7 +19,8 @@ function padToPosition(lyricRow: Row, left: number, minSpaceCount: number): Row 
   const firstBox = lyricRow.boxes?.[0];
   if (!firstBox || minSpaceCount === 0) return lyricRow;
   const distance = firstBox.x - left;
-  const spaceCount = Math.max(minSpaceCount, Math.round(distance / (firstBox.fontSize * AVERAGE_CHARACTER_WIDTH_EM)));
+  const fittingCount = Math.round(distance / (firstBox.fontSize * AVERAGE_CHARACTER_WIDTH_EM));
+  const spaceCount = Math.max(minSpaceCount, Math.min(fittingCount, MAX_GAP_SPACE_COUNT));
   const width = distance / spaceCount;
   const spaces = Array.from({ length: spaceCount }, (_, index) => ({ ...firstBox, x: left + index * width, width }));
   return { ...lyricRow, text: ' '.repeat(spaceCount) + lyricRow.text, boxes: [...spaces, ...(lyricRow.boxes ?? [])] };

@@ -1,6 +1,7 @@
 import { parseChord, type Chord } from '../../music/chord';
 import { chooseKey, detectKey, getForeignChordShare } from '../../music/detectKey';
 import { transposeKey, type Key } from '../../music/key';
+import { memoize } from '../../music/memoize';
 import type { Notation } from '../../music/notation';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
 import type { Line } from '../../song/line';
@@ -25,13 +26,13 @@ export function parsePrintedKey(text: string, notation: Notation): Key | null {
   return { tonic: chord.root, mode: chord.suffix === '' ? 'major' : 'minor' };
 }
 
+const parseStoredChord = memoize(parseChord);
+
 function listChords(lines: Line[]): Chord[] {
-  const chordsByToken = new Map<string, Chord | null>();
   const chords: Chord[] = [];
   for (const line of lines) {
     for (const { chord: token } of line.chords) {
-      if (!chordsByToken.has(token)) chordsByToken.set(token, parseChord(token));
-      const chord = chordsByToken.get(token);
+      const chord = parseStoredChord(token);
       if (chord) chords.push(chord);
     }
   }
@@ -48,11 +49,11 @@ export function resolveKey(
   capo: number,
 ): { key: Key; keySource: ImportedSong['keySource'] } {
   const chords = listChords(lines);
-  const detectedKey = detectKey(chords);
-  if (!printedKey) return { key: detectedKey, keySource: 'detected' };
-  const key = chooseKey(chords, printedKey, [transposeKey(printedKey, -capo)]);
-  const foreignExcess = getForeignChordShare(chords, key) - getForeignChordShare(chords, detectedKey);
-  return foreignExcess > MAX_FOREIGN_CHORD_EXCESS
-    ? { key: detectedKey, keySource: 'detected' }
-    : { key, keySource: 'printed' };
+  if (!printedKey) return { key: detectKey(chords), keySource: 'detected' };
+  const key = capo === 0 ? printedKey : chooseKey(chords, printedKey, [transposeKey(printedKey, -capo)]);
+  const foreignShare = getForeignChordShare(chords, key);
+  const detectedKey = foreignShare > MAX_FOREIGN_CHORD_EXCESS ? detectKey(chords) : null;
+  const isContradicted =
+    detectedKey && foreignShare - getForeignChordShare(chords, detectedKey) > MAX_FOREIGN_CHORD_EXCESS;
+  return isContradicted ? { key: detectedKey, keySource: 'detected' } : { key, keySource: 'printed' };
 }

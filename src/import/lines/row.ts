@@ -20,6 +20,10 @@ export interface Row {
   freeWidth?: number;
 }
 
+/** Bounds the spaces that stand for one gap, whatever the page's size. */
+export const MAX_GAP_SPACE_COUNT = 120;
+const MAX_SAME_SIZE_DIFFERENCE_POINTS = 0.25;
+
 export function isBlankRow(row: Row): boolean {
   return row.text.trim() === '';
 }
@@ -48,23 +52,52 @@ export function removePrefix(row: Row, length: number): Row {
   return { ...row, text: rest, boxes: row.boxes.slice(restIndex) };
 }
 
+/** Returns a row of `text`, which is what remains of `row`. It keeps its boxes if it is one piece of `row`. */
+export function keepText(row: Row, text: string): Row {
+  const start = row.text.indexOf(text);
+  return { text, boxes: start < 0 ? undefined : row.boxes?.slice(start, start + text.length) };
+}
+
 /** Equal for boxes that look alike. Empty for plain text. */
 export function getStyleKey(box: CharacterBox | undefined): string {
   return box ? `${box.font.name}|${Number(box.font.isBold)}|${Math.round(box.fontSize * 2)}|${box.color}` : '';
 }
 
 export function hasSameStyle(a: CharacterBox, b: CharacterBox): boolean {
-  return a.color === b.color && Math.abs(a.fontSize - b.fontSize) < 0.25 && a.font.name === b.font.name;
+  const hasSameFont = a.font === b.font || (a.font.name === b.font.name && a.font.isBold === b.font.isBold);
+  return hasSameFont && a.color === b.color && Math.abs(a.fontSize - b.fontSize) < MAX_SAME_SIZE_DIFFERENCE_POINTS;
 }
 
-/** The box of a character in the style that most of the row has, found by a majority vote. */
-export function getMainBox({ text, boxes = [] }: Row): CharacterBox | undefined {
-  let candidate = boxes[0];
+export interface RowStyle {
+  /** The box of a character in the style that most of the row has. Undefined in plain text. */
+  style: CharacterBox | undefined;
+  styleKey: string;
+  isMixed: boolean;
+}
+
+const PLAIN_STYLE: RowStyle = { style: undefined, styleKey: '', isMixed: false };
+/** Several stages ask for a row's style, and finding it visits every character. */
+const stylesByBoxes = new WeakMap<CharacterBox[], RowStyle>();
+
+/** Finds the main style by a majority vote. */
+function findRowStyle(text: string, boxes: CharacterBox[]): RowStyle {
+  let style = boxes[0];
   let voteCount = 0;
-  boxes.forEach((box, index) => {
-    if (text[index] === ' ') return;
-    if (voteCount === 0) candidate = box;
-    voteCount += candidate && hasSameStyle(candidate, box) ? 1 : -1;
-  });
-  return candidate;
+  let isMixed = false;
+  for (let index = 0; style && index < boxes.length; index++) {
+    if (text[index] === ' ') continue;
+    const box = boxes[index] as CharacterBox;
+    if (voteCount === 0) style = box;
+    const isSame = hasSameStyle(style, box);
+    voteCount += isSame ? 1 : -1;
+    isMixed ||= !isSame;
+  }
+  return { style, styleKey: getStyleKey(style), isMixed };
+}
+
+export function getRowStyle({ text, boxes }: Row): RowStyle {
+  if (!boxes) return PLAIN_STYLE;
+  let rowStyle = stylesByBoxes.get(boxes);
+  if (!rowStyle) stylesByBoxes.set(boxes, (rowStyle = findRowStyle(text, boxes)));
+  return rowStyle;
 }

@@ -26,11 +26,17 @@ const LABEL = `(?:(?:${QUALIFIER})[ -]?){0,2}${NAME}\\.?(?:(?: ?[/&+] ?| and )${
 const LABEL_PATTERN = new RegExp(`^${LABEL}[.:]{0,2}(?: ?[-–]? ?(?:${REPEAT})){0,2}$`, 'i');
 const BARE_LABEL_PATTERN = new RegExp(`^${LABEL}$`, 'i');
 const INSTRUMENTAL_PATTERN = new RegExp(`^(?:\\S+ )?(?:${INSTRUMENTAL_SECTION_NAMES})(?!\\p{L})`, 'iu');
+/** Rejects most rows quickly: a label has a name within its first words, or is letter-spaced. */
+const NAME_HINT_PATTERN = new RegExp(
+  String.raw`^[^a-zа-я]*(?:(?:\S+\s+){0,3}(?:${QUALIFIER})?-?${NAME}(?![a-z])|(?:\w\s{1,3}){3})`,
+  'i',
+);
 const DECORATED_PATTERN = /^[[(<{*#=_~–— -]*(.*?)[\]>}*#=_~–—: -]*$/;
 const LETTER_SPACED_PATTERN = /^(?:\S ){3,}/;
 /** A badge repeats the label's initials before it: `V1 VERSE 1`. */
 const BADGE_PATTERN = /^(\p{Lu})\p{L}?\d? (?=\1)/u;
-const PREFIX_PATTERN = /^\s*(?:\[([^[\]]{2,30})\]:?|\(([^()]{2,30})\):?|([^:]{2,30}):(?!\/)|(\p{L}{2,5}\.)(?=\s))/u;
+const PREFIX_PATTERN =
+  /^\s*(?!\s)(?:\[([^[\]]{2,30})\]:?|\(([^()]{2,30})\):?|([^:(][^:]{1,30}):(?!\/)|(\p{L}{2,5}\.)(?=\s))/u;
 const MAX_LABEL_LENGTH = 60;
 
 function removeDecoration(text: string): string {
@@ -41,6 +47,7 @@ function removeDecoration(text: string): string {
 
 /** Returns the section label that `text` consists of, without brackets and colon, or null. */
 export function parseSectionLabel(text: string): string | null {
+  if (!NAME_HINT_PATTERN.test(text)) return null;
   const compactText = text.trim().replace(/\s+/g, ' ');
   if (compactText.length > MAX_LABEL_LENGTH) return null;
   const label = removeDecoration(compactText);

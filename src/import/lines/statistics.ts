@@ -4,7 +4,9 @@ export function getQuantile(values: number[], fraction: number): number | undefi
 }
 
 export function countWhere<Item>(items: readonly Item[], predicate: (item: Item, index: number) => boolean): number {
-  return items.reduce((count, item, index) => count + Number(predicate(item, index)), 0);
+  let count = 0;
+  for (let index = 0; index < items.length; index++) if (predicate(items[index] as Item, index)) count++;
+  return count;
 }
 
 /** Groups `items` by key. Keys and the items of each key keep their order. */

@@ -1,4 +1,4 @@
-import { getMainBox, getStyleKey, hasSameStyle, type CharacterBox, type Row } from './row';
+import { getRowStyle, getStyleKey, hasSameStyle, type CharacterBox, type Row } from './row';
 import { findMaximum, groupBy } from './statistics';
 
 export interface StyledWord {
@@ -14,11 +14,11 @@ export const MIN_STYLED_CHORD_COUNT = 3;
 const SIGN_PATTERN = /[#♯♭°Δ]/;
 
 function findBodyBox(rows: Row[]): CharacterBox | undefined {
-  const rowsByStyle = groupBy(rows, (row) => getStyleKey(getMainBox(row)));
+  const rowsByStyle = groupBy(rows, (row) => getRowStyle(row).styleKey);
   const countLetters = (styleRows: Row[]) =>
     styleRows.reduce((count, { text }) => count + text.replace(/ +/g, '').length, 0);
   const bodyRow = findMaximum(rowsByStyle.values(), countLetters)?.[0];
-  return bodyRow && getMainBox(bodyRow);
+  return bodyRow && getRowStyle(bodyRow).style;
 }
 
 /** A superscript continues its word, so a word ends where the font or color changes, not the size. */
@@ -37,13 +37,12 @@ function findWordEnd({ text, boxes = [] }: Row, start: number, bodyBox: Characte
  * Each list holds the words of one style.
  */
 export function groupStyledWords(rows: Row[]): StyledWord[][] {
-  const bodyBox = findBodyBox(rows);
+  const bodyBox = rows.some((row) => getRowStyle(row).isMixed) ? findBodyBox(rows) : undefined;
   if (!bodyBox) return [];
   const words: (StyledWord & { styleKey: string })[] = [];
   rows.forEach((row, rowIndex) => {
     const { text, boxes = [] } = row;
-    const [firstBox = bodyBox] = boxes;
-    if (boxes.every((box) => hasSameStyle(box, firstBox))) return;
+    if (!getRowStyle(row).isMixed) return;
     for (let start = 0, box = boxes[0]; box; box = boxes[start]) {
       const isStyled = text[start] !== ' ' && !hasSameStyle(box, bodyBox);
       const end = isStyled ? findWordEnd(row, start, bodyBox) : start + 1;

@@ -27,7 +27,7 @@ const CREDIT_MAX_SIZE_RATIO = 0.85;
 /** The size of the row's first word. A song number or an initial before it may be larger. */
 function getFontSize(classifiedRow: ClassifiedRow | undefined): number {
   const { text = '', boxes = [] } = classifiedRow?.row ?? {};
-  return boxes[Math.max(0, text.search(/\p{L}{2}/u))]?.fontSize ?? 0;
+  return boxes[Math.max(0, text.search(/\p{L}{2}/u))]?.fontSize ?? classifiedRow?.style?.fontSize ?? 0;
 }
 
 function splitTitleRow(titleRow: ClassifiedRow): { text: string; credit: string } {

@@ -1,9 +1,10 @@
 import { parseMetadataRow } from '../lines/metadata';
 import { parseSectionLabel } from '../lines/sectionLabel';
+import { isTablature } from '../lines/specialRows';
 import { groupBy } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
 import { findSegments, type Segment } from './segments';
-import type { WordPage } from './words';
+import { MAX_SCRIPT_OFFSET_EM, type Word, type WordPage } from './words';
 
 /** Headers and footers lie within this share of the page's height from its edge. */
 const MARGIN_HEIGHT_SHARE = 0.15;
@@ -47,8 +48,8 @@ function listMarginSegments(
   const isChordSegment = ({ words }: Segment) =>
     words.every(({ text }) => isChordWord(text)) || words.some(({ text }) => text.startsWith('[') && isChordWord(text));
   const chordDepth = depths[segments.findIndex(isChordSegment)] ?? Infinity;
-  // In a footer the row nearer to the edge than a chord is its lyric.
-  const songDepth = isFooter ? chordDepth - minGap : chordDepth - 1;
+  // Nearer to the edge than a chord lie its lyric in a footer, and its superscript in a header.
+  const songDepth = chordDepth - (isFooter ? minGap : bodyFontSize * MAX_SCRIPT_OFFSET_EM);
   return segments.flatMap((segment, index) => {
     const depth = depths[index] ?? 0;
     const isOutermost = depth - (depths[0] ?? 0) < segment.fontSize / 2;
@@ -58,19 +59,32 @@ function listMarginSegments(
   });
 }
 
-function isFurnitureByItself(segment: MarginSegment, page: WordPage, pageCount: number, bodyFontSize: number): boolean {
-  const { text, fontSize, y, isFooter, isOutermost, isSetApart, pageIndex } = segment;
-  if (
-    PAGE_LABEL_PATTERN.test(text) ||
-    (isOutermost && (PRINT_STAMP_PATTERN.test(text) || text === `${pageIndex + 1}/${pageCount}`))
-  )
-    return true;
+function isPageStamp(
+  { text, isFooter, isOutermost, isSetApart, pageIndex }: MarginSegment,
+  pageCount: number,
+): boolean {
+  if (PAGE_LABEL_PATTERN.test(text)) return true;
   if (PAGE_NUMBER_PATTERN.test(text)) return isOutermost && (isFooter || isSetApart);
-  const isInFooter = isFooter && isSetApart && y > page.height * (1 - FOOTER_HEIGHT_SHARE);
-  const isSmall = fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO;
-  const isAlone =
-    isOutermost && !page.words.some((word) => word.y < y - fontSize && word.y > y - MIN_LONE_FOOTER_GAP_EM * fontSize);
-  return isInFooter && (isSmall || isAlone) && !parseMetadataRow(text) && parseSectionLabel(text) === null;
+  return isOutermost && (PRINT_STAMP_PATTERN.test(text) || text === `${pageIndex + 1}/${pageCount}`);
+}
+
+/** Small print at the foot of a page is a footer. So is a lone last row, if the page `hasFooterRow`. */
+function isFooterNote(
+  segment: MarginSegment,
+  { words, height }: WordPage,
+  bodyFontSize: number,
+  hasFooterRow: boolean,
+): boolean {
+  const { text, fontSize, y, isFooter, isOutermost, isSetApart } = segment;
+  if (!isFooter || !isSetApart || y < height * (1 - FOOTER_HEIGHT_SHARE) || isSongContent(text)) return false;
+  const isCloseAbove = (word: Word) => word.y < y - fontSize && word.y > y - MIN_LONE_FOOTER_GAP_EM * fontSize;
+  return (
+    fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO || (hasFooterRow && isOutermost && !words.some(isCloseAbove))
+  );
+}
+
+function isSongContent(text: string): boolean {
+  return parseMetadataRow(text) !== null || parseSectionLabel(text) !== null || isTablature(text);
 }
 
 /** Of a text that repeats at one position, the first page keeps a header, which may be the title, and any field. */
@@ -79,25 +93,31 @@ function findRunningSegments(segments: MarginSegment[], pageCount: number, bodyF
   return [...groups.values()].flatMap((group) => {
     const [first] = group;
     const repeatCount = new Set(group.map(({ pageIndex }) => pageIndex)).size;
-    if (!first || repeatCount < Math.max(2, (pageCount - 1) / 2) || parseSectionLabel(first.text) !== null) return [];
+    if (!first || repeatCount < Math.max(2, (pageCount - 1) / 2) || isSongContent(first.text)) return [];
     // A refrain can end two pages by chance, but it is in the body size and follows its stanza closely.
-    if (first.fontSize === bodyFontSize && !group.every(({ isSetApart }) => isSetApart)) return [];
-    if (parseMetadataRow(first.text)) return [];
+    const isInMargin = ({ isSetApart, isOutermost, fontSize }: MarginSegment) =>
+      isSetApart || (isOutermost && fontSize !== bodyFontSize);
+    if (!group.every(isInMargin)) return [];
     return first.isFooter ? group : group.filter(({ pageIndex }) => pageIndex > 0);
   });
 }
 
-/** Removes page numbers, print stamps, and running headers and footers.   */
+/** Removes page numbers, print stamps, and running headers and footers. */
 export function removeFurniture(pages: WordPage[], bodyFontSize: number, isChordWord: ChordWordTest): WordPage[] {
   const segments = pages.flatMap((page, pageIndex) =>
     [false, true].flatMap((isFooter) => listMarginSegments(page, pageIndex, isFooter, bodyFontSize, isChordWord)),
   );
-  const furniture = [
-    ...segments.filter((segment) =>
-      isFurnitureByItself(segment, pages[segment.pageIndex] as WordPage, pages.length, bodyFontSize),
-    ),
-    ...findRunningSegments(segments, pages.length, bodyFontSize),
-  ];
+  const stamps = segments.filter((segment) => isPageStamp(segment, pages.length));
+  const stampedFooterPages = new Set(stamps.filter(({ isFooter }) => isFooter).map(({ pageIndex }) => pageIndex));
+  // Only a page number or a single page shows that a row in the size of the lyrics is a footer.
+  const hasFooterRow = (pageIndex: number) => pages.length === 1 || stampedFooterPages.has(pageIndex);
+  const footerNotes = segments.filter((segment) =>
+    isFooterNote(segment, pages[segment.pageIndex] as WordPage, bodyFontSize, hasFooterRow(segment.pageIndex)),
+  );
+  const furniture = [...stamps, ...footerNotes, ...findRunningSegments(segments, pages.length, bodyFontSize)];
   const removedWords = new Set(furniture.flatMap(({ words }) => words));
-  return pages.map((page) => ({ ...page, words: page.words.filter((word) => !removedWords.has(word)) }));
+  const pageIndexes = new Set(furniture.map(({ pageIndex }) => pageIndex));
+  return pages.map((page, index) =>
+    pageIndexes.has(index) ? { ...page, words: page.words.filter((word) => !removedWords.has(word)) } : page,
+  );
 }

@@ -1,4 +1,4 @@
-import type { CharacterBox, Row } from '../lines/row';
+import { MAX_GAP_SPACE_COUNT, type CharacterBox, type Row } from '../lines/row';
 import { countWhere, findMaximum, getQuantile } from '../lines/statistics';
 import { PICTOGRAM_TEXT } from './normalizeGlyphs';
 import { groupByBaseline, MAX_SCRIPT_OFFSET_EM, MIN_SPACE_WIDTH_EM, type Word } from './words';
@@ -8,8 +8,7 @@ const MAX_SCRIPT_GAP_EM = 0.4;
 const MAX_DETACHED_OFFSET_EM = 0.3;
 const MIN_LETTER_SPACED_LENGTH = 4;
 const MAX_LETTER_SPACING_EM = 0.5;
-/** Bounds the spaces that stand for one gap, whatever the page's size. */
-const MAX_GAP_SPACE_COUNT = 120;
+
 const MIN_CHARACTER_WIDTH_EM = 0.3;
 
 interface Baseline {
@@ -124,13 +123,16 @@ function createRow(baseline: Baseline): Row {
 
 /** Turns the words of one column into rows, from the top. Text could have run up to `minColumnRight` unwrapped. */
 export function createRows(words: Word[], minColumnRight = 0): Row[] {
-  const textWords = words.filter(({ text }) => text.replaceAll(PICTOGRAM_TEXT, '') !== '');
+  const textWords = words.filter(
+    ({ text }) => !text.startsWith(PICTOGRAM_TEXT) || text.replaceAll(PICTOGRAM_TEXT, '') !== '',
+  );
   const baselines = mergeScriptBaselines(groupByBaseline(textWords).map(createBaseline));
   const getRight = (rowWords: Word[]) => rowWords.reduce((right, word) => Math.max(right, word.right), -Infinity);
   const columnRight = Math.max(minColumnRight, getRight(textWords));
   return baselines.map((baseline, index) => {
     const previous = baselines[index - 1];
     const gapAbove = previous && baseline.y - previous.y;
-    return { ...createRow(baseline), gapAbove, freeWidth: columnRight - getRight(baseline.words) };
+    const { text, boxes } = createRow(baseline);
+    return { text, boxes, gapAbove, freeWidth: columnRight - getRight(baseline.words) };
   });
 }

@@ -9,8 +9,7 @@ const BADGE_PATTERN = /^(?:\p{Lu}\p{L}?\d?|x?\d)$/u;
 
 /** Removes the row of badges that lists a song's sections (`I V1 C V2 C B`). Its letters would read as chords. */
 export function removeSongMap(words: Word[]): Word[] {
-  const verseBadges = words.filter(({ text }) => VERSE_BADGE_PATTERN.test(text));
-  const firstBadge = verseBadges[0];
+  const firstBadge = words.find(({ text }) => text.length === 2 && VERSE_BADGE_PATTERN.test(text));
   if (!firstBadge) return words;
   const nearWords = words.filter(({ y }) => Math.abs(y - firstBadge.y) < firstBadge.fontSize);
   const mapSegment = findSegments(nearWords, MAX_BADGE_GAP_EM).find((segment) => segment.words.includes(firstBadge));

@@ -1,4 +1,5 @@
 import type { Row } from '../lines/row';
+import { parseSectionLabel } from '../lines/sectionLabel';
 import { countWhere } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
 import { describeRow, findTitleIndexes, MAX_HEADER_ROW_COUNT, type DocumentRow } from './titleRows';
@@ -6,11 +7,14 @@ import { describeRow, findTitleIndexes, MAX_HEADER_ROW_COUNT, type DocumentRow }
 const MIN_SONG_ROW_COUNT = 3;
 const MIN_CONTENTS_ENTRY_COUNT = 3;
 /** A title with leader dots or a page number. */
-const CONTENTS_ENTRY_PATTERN = /\p{L}{2}.*(?:(?:\. ?){4}| )\d{1,3}$/u;
+const CONTENTS_ENTRY_PATTERN = /[\p{L}.)!?] *[ .]\d{1,3}$/u;
 const CONTINUATION_PATTERN = /\(?\b(?:cont(?:inued|'d|\.)?|page \d+)\)?$/;
 
 function isContentsPage(rows: Row[]): boolean {
-  const entryCount = countWhere(rows, ({ text }) => text.length < 300 && CONTENTS_ENTRY_PATTERN.test(text));
+  const entryCount = countWhere(
+    rows,
+    ({ text }) => /\d$/.test(text) && CONTENTS_ENTRY_PATTERN.test(text) && parseSectionLabel(text) === null,
+  );
   return entryCount >= Math.max(MIN_CONTENTS_ENTRY_COUNT, rows.length * 0.6);
 }
 
@@ -63,10 +67,11 @@ export function splitSongs(rowsByPage: Row[][], isChordWord: ChordWordTest): Row
   const [frontMatter = [], ...titledParts] = splitAtTitles(rows);
   const songs: DocumentRow[][] = hasChords(frontMatter) ? [frontMatter] : [];
   for (const part of titledParts) {
-    // A heading with next to nothing under it is a closing note of the song before it.
     const previous = songs.at(-1);
-    if (previous && part.length < MIN_SONG_ROW_COUNT && !hasChords(part)) previous.push(...part);
-    else songs.push(part);
+    const isShort = (minRowCount: number) => part.length < minRowCount && !hasChords(part);
+    // A heading with next to nothing under it is a closing note of the song before it, or else the cover.
+    if (previous && isShort(MIN_SONG_ROW_COUNT)) for (const row of part) previous.push(row);
+    else if (previous || !isShort(MAX_HEADER_ROW_COUNT)) songs.push(part);
   }
   // One song keeps everything, since what precedes its title is no cover.
   const parts = songs.length > 1 ? songs : [[frontMatter, ...titledParts].flat()];

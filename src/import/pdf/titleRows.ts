@@ -1,5 +1,5 @@
 import { parseMetadataRow } from '../lines/metadata';
-import { getMainBox, type Row } from '../lines/row';
+import { getRowStyle, type Row } from '../lines/row';
 import { parseLabelPrefix, parseSectionLabel } from '../lines/sectionLabel';
 import { countWhere, findMaximum, getQuantile, groupBy } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
@@ -9,6 +9,7 @@ export interface DocumentRow {
   /** Its index among the rows of its page. */
   pageRowIndex: number;
   hasChords: boolean;
+  letterCount: number;
   /** Font and size. Color is left out, since a title may be white on a banner. */
   typeface: string;
   fontSize: number;
@@ -19,6 +20,8 @@ const TITLE_MIN_SIZE_RATIO = 1.12;
 const PAGE_HEADING_MIN_SIZE_RATIO = 1.25;
 const MAX_HEADING_ROW_INDEX = 3;
 export const MAX_HEADER_ROW_COUNT = 5;
+/** Bar lines and beat marks are no words. */
+const WORD_PATTERN = /[^\s|/*.-]\S*/g;
 const BRACKETED_CHORD_PATTERN = /[[(][A-H][#b]?(?:m|\d|sus|\/|[\])])/;
 
 function hasRaisedChord({ text, boxes = [] }: Row, fontSize: number): boolean {
@@ -31,14 +34,16 @@ function hasRaisedChord({ text, boxes = [] }: Row, fontSize: number): boolean {
 }
 
 export function describeRow(row: Row, pageRowIndex: number, isChordWord: ChordWordTest): DocumentRow {
-  const { font, fontSize = 0 } = getMainBox(row) ?? {};
-  const words = row.text.split(/ +/);
+  const { style, isMixed } = getRowStyle(row);
+  const { font, fontSize = 0 } = style ?? {};
+  const words = row.text.match(WORD_PATTERN) ?? [];
   const chordCount = countWhere(words, isChordWord);
   const hasChords =
     chordCount > words.length / 2 ||
     BRACKETED_CHORD_PATTERN.test(row.text) ||
-    (chordCount > 0 && hasRaisedChord(row, fontSize));
-  return { row, pageRowIndex, hasChords, typeface: `${font?.name} ${Math.round(fontSize * 2)}`, fontSize };
+    (isMixed && chordCount > 0 && hasRaisedChord(row, fontSize));
+  const letterCount = words.reduce((count, word) => count + word.length, 0);
+  return { row, pageRowIndex, hasChords, letterCount, typeface: `${font?.name} ${Math.round(fontSize * 2)}`, fontSize };
 }
 
 function canBeTitle({ row: { text } }: DocumentRow): boolean {
@@ -80,7 +85,7 @@ function findPageHeading(rows: DocumentRow[], startIndex: number): number | unde
 /** Finds the rows that look like the first song's title, by their index. */
 export function findTitleIndexes(rows: DocumentRow[]): Set<number> {
   const countCharacters = (typefaceRows: DocumentRow[]) =>
-    typefaceRows.reduce((count, { row }) => count + row.text.replace(/ +/g, '').length, 0);
+    typefaceRows.reduce((count, { letterCount }) => count + letterCount, 0);
   const bodyRow = findMaximum(groupBy(rows, ({ typeface }) => typeface).values(), countCharacters)?.[0];
   const isLarge = ({ fontSize }: DocumentRow) => fontSize >= (bodyRow?.fontSize ?? 0) * TITLE_MIN_SIZE_RATIO;
   // A title may name its key in parentheses.

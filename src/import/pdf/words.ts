@@ -77,17 +77,26 @@ function joinGlyphs(glyphs: Glyph[]): Word[] {
   return words;
 }
 
+const getY = (word: Word) => word.y;
+const getLeft = (word: Word) => word.left;
+
+/** Sorts in place. Most stages pass words that are in order already, and checking is much faster than sorting. */
+function sortBy(words: Word[], getValue: (word: Word) => number): Word[] {
+  const isSorted = words.every((word, index) => index === 0 || getValue(words[index - 1] as Word) <= getValue(word));
+  return isSorted ? words : words.sort((a, b) => getValue(a) - getValue(b));
+}
+
 /** Groups `words` whose baselines are within `toleranceEm`, top to bottom and each group left to right. */
 export function groupByBaseline(words: Word[], toleranceEm = BASELINE_TOLERANCE_EM): Word[][] {
   const baselines: Word[][] = [];
   let baseline: Word[] = [];
-  for (const word of [...words].sort((a, b) => a.y - b.y)) {
+  for (const word of sortBy([...words], getY)) {
     const first = baseline[0];
     if (!first || word.y - first.y > Math.min(first.fontSize, word.fontSize) * toleranceEm)
       baselines.push((baseline = []));
     baseline.push(word);
   }
-  return baselines.map((baselineWords) => baselineWords.sort((a, b) => a.left - b.left));
+  return baselines.map((baselineWords) => sortBy(baselineWords, getLeft));
 }
 
 /** Returns the page's words, by baseline from the top and then from the left. Overprinted copies are dropped. */

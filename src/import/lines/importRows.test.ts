@@ -1,0 +1,215 @@
+import fc from 'fast-check';
+import { formatLine } from '../../../tests/support/pdfSheets';
+import { isUnrecognizedToken } from '../../song/marker';
+import { MAX_TITLE_LENGTH } from '../../song/song';
+import { importRows } from './importRows';
+
+const importSheet = (text) =>
+  importRows(
+    text.split('\n').map((row) => ({ text: row })),
+    'harbor_song.txt',
+  );
+const importContent = (text) => importSheet(text).content;
+const importBody = (text) => importContent(`Title\n\n${text}`).lines.map(formatLine);
+const listTokens = (text) => importContent(text).lines.flatMap(({ chords }) => chords.map(({ chord }) => chord));
+
+describe('chord rows', () => {
+  test('a chord row merges with the lyric below it', () => {
+    expect(importBody('G        C\nlift the lamp')).toEqual(['[G]lift the [C]lamp']);
+  });
+
+  test('a row with 60% chords is a chord row', () => {
+    expect(importBody('G C D very softly')).toEqual(['[G] [C] [D] [very] [softly]']);
+  });
+
+  test.each([
+    'A day will come',
+    'Am I awake',
+    "C'est le soir",
+    'Go Dad Go',
+    'Chorus of the frogs',
+    'Repeat the sounding joy',
+    'La la la',
+  ])('"%s" is a lyric', (lyric) => {
+    expect(importBody(`G\nlift\n${lyric}`)[1]).toBe(lyric);
+  });
+
+  test('markers do not count against a chord row', () => {
+    expect(importBody('|: G / / / | % :| x2 (a little slower)')).toEqual([
+      '[|:] [G] [/] [/] [/] [|] [%] [:|] [x2] [(a little slower)]',
+    ]);
+  });
+
+  test.each([
+    ['G-D', 'G - D'],
+    ['|G', '| G'],
+    ['C///', 'C ///'],
+    ['Am(G)', 'Am (G)'],
+    ['D7(softly)', 'D7 (softly)'],
+    ['G,', 'G ,'],
+    ['G C Dem', 'G C Dem'],
+    ['G C GD', 'G C G D'],
+    ['G C em', 'G C Em'],
+    ['G D/f#', 'G D/F#'],
+    ['G Аm', 'G Am'],
+  ])('the row "%s" has the tokens "%s"', (row, expected) => {
+    expect(listTokens(row).join(' ')).toBe(expected);
+  });
+
+  test('a chord that does not parse stays in its row as an unrecognized token', () => {
+    expect(listTokens('G     Am7(addD)\nlift the lamp').filter(isUnrecognizedToken)).toEqual(['Am7(addD)']);
+  });
+
+  test('an intro is not merged with the lyric after it', () => {
+    expect(importBody('Intro: G C\nlift the lamp')).toEqual(['[Intro:] [G] [C]', 'lift the lamp']);
+  });
+
+  test('chords keep their beats in a grid', () => {
+    expect(importBody('G       C\n| . . . | . . .')).toEqual(['[G]| . . . [C]| . . .']);
+  });
+
+  test('double-spaced text is read like single-spaced text', () => {
+    expect(importBody('G\n\none\n\nC\n\ntwo\n\n\n\nD\n\nthree')).toEqual(['[G]one', '[C]two', '', '[D]three']);
+  });
+
+  test.each(['Tuning: E A D G B E', 'Afinação: E A D G B E', 'G 320003   C x32010'])('"%s" is dropped', (row) => {
+    expect(importBody(`${row}\nG\nlift`)).toEqual(['[G]lift']);
+  });
+
+  test('tablature is kept as written', () => {
+    expect(importBody('G|--2/4--5--|')).toEqual(['{tab: G|--2/4--5--|}']);
+  });
+});
+
+describe('inline chords', () => {
+  test.each([
+    ['[G] lift the [C] lamp', '[G]lift the [C]lamp'],
+    ['(G)lift the (C)lamp (so high)', '[G]lift the [C]lamp (so high)'],
+    ["(G)lift (don't (C)drop it)", "[G]lift (don't [C]drop it)"],
+    ['[G]to-[C]-gether', '[G]to[C]gether'],
+    ['lift the lamp    G D7', 'lift the lamp [G] [D7]'],
+  ])('"%s" is read as "%s"', (row, expected) => {
+    expect(importBody(row)).toEqual([expected]);
+  });
+});
+
+describe('split words', () => {
+  test.each([
+    ['G    C', 'as - surance', '[G]as[C]surance'],
+    ['Cmaj7 G', 'a-----bove', '[Cmaj7]a[G]bove'],
+    ['G     C', 'night-time', '[G]night-[C]time'],
+    ['G     C', 'sin - yet free', '[G]sin - [C]yet free'],
+    ['G      C', 'home - Evening', '[G]home - [C]Evening'],
+  ])('"%s" over "%s" is "%s"', (chords, lyric, expected) => {
+    expect(importBody(`${chords}\n${lyric}`)).toEqual([expected]);
+  });
+});
+
+describe('sections', () => {
+  test.each([
+    ['Verse 1', 'Verse 1'],
+    ['[Bridge]', 'Bridge'],
+    ['(Chorus)', 'Chorus'],
+    ['PRE-CHORUS:', 'PRE-CHORUS'],
+    ['Chorus (x2)', 'Chorus (x2)'],
+    ['B R I D G E', 'BRIDGE'],
+    ['V1 VERSE 1', 'VERSE 1'],
+    ['Estribillo', 'Estribillo'],
+    ['[Primeira Parte]', 'Primeira Parte'],
+    ['Couplet 2', 'Couplet 2'],
+    ['2. Strophe', '2. Strophe'],
+    ['Ritornello:', 'Ritornello'],
+  ])('"%s" is the section "%s"', (row, label) => {
+    expect(importBody(`${row}\nG\nlift`)).toEqual([`{section: ${label}}`, '[G]lift']);
+  });
+
+  test.each([
+    ['        G\nChorus: lift', 'Chorus'],
+    ['   G\n2. lift', 'Verse 2'],
+  ])('the label on the lyric row of %j starts a section', (text, label) => {
+    expect(importBody(text)).toEqual([`{section: ${label}}`, '[G]lift']);
+  });
+});
+
+describe('notation', () => {
+  test.each([
+    ['G H7 e\nF B C', 'german', 'G B7 Em F Bb C'],
+    ['D fis A\nG a e', 'german', 'D F#m A G Am Em'],
+    ['F B C\nich hebe das Glas', 'german', 'F Bb C'],
+    ['F B C\nlift the lamp', 'english', 'F B C'],
+    ['E B7 A\nE H B7', 'english', 'E B7 A E B B7'],
+    ['Do La- Sol7\nRE/FA# MIm', 'latin', 'C Am G7 D/F# Em'],
+    ['do lam fa sol', 'latin', 'C Am F G'],
+  ])('%j is %s', (text, notation, expected) => {
+    expect([importContent(text).notation, listTokens(text).join(' ')]).toEqual([notation, expected]);
+  });
+
+  test('a sung la under Latin chords is a lyric', () => {
+    expect(importBody('Do    Sol\nLa La La')).toEqual(['[C]La La [G]La']);
+  });
+});
+
+describe('header', () => {
+  test.each([
+    ['The Netmakers', { artist: 'The Netmakers' }],
+    ['Words and music by Ann Reed', { artist: 'Ann Reed' }],
+    ['Key - G | Tempo - 66 | Time - 9/8', { originalKey: 'G', tempo: 66, timeSignature: '9/8' }],
+    ['Tonalità Mi-', { originalKey: 'Em' }],
+    ['Capo 3rd fret', { originalCapo: 3 }],
+    ['Capo: IV', { originalCapo: 4 }],
+    ['Capo 40', { originalCapo: 0 }],
+    ['© 2020 Netmaker Music', { copyright: '© 2020 Netmaker Music' }],
+  ])('"%s" under the title gives %j', (row, fields) => {
+    const content = importContent(`Harbor Song\n${row}\n\nG C D Em\nlift the lamp`);
+    expect(content).toMatchObject({ title: 'Harbor Song', ...fields, lines: [{ type: 'chordlyric' }] });
+  });
+
+  test('an artist after a dash is not part of the title', () => {
+    expect(importContent('Harbor Song - The Netmakers\n\nG\nlift')).toMatchObject({
+      title: 'Harbor Song',
+      artist: 'The Netmakers',
+    });
+  });
+
+  test('the title falls back to the file name', () => {
+    expect(importContent('G\nlift the lamp').title).toBe('harbor song');
+  });
+
+  test('a long title is truncated', () => {
+    expect(importContent(`Title: ${'a'.repeat(200)}\nG\nlift`).title).toHaveLength(MAX_TITLE_LENGTH);
+  });
+
+  test('a second key is a comment', () => {
+    expect(importBody('Key: G\nG\nlift\nKey: A\nA\nlamp')).toEqual(['[G]lift', '{comment: Key: A}', '[A]lamp']);
+  });
+});
+
+describe('key', () => {
+  test.each([
+    ['a printed key wins over the detected one', 'Key: Em\nG C D G', 'Em', 'printed'],
+    ['a printed key with a borrowed chord stands', 'Key: D\nD C G D C G', 'D', 'printed'],
+    ['a printed key that the chords contradict loses', 'Key: Eb\nG C D G', 'G', 'detected'],
+    ['a printed sounding key gives the key of the shapes', 'Key: A\nCapo 2\nG C D G', 'G', 'printed'],
+  ])('%s', (_, text, originalKey, keySource) => {
+    expect(importSheet(text)).toMatchObject({ content: { originalKey }, keySource });
+  });
+});
+
+test('any rows give a titled song with sorted chords', () => {
+  const word = fc.oneof(
+    fc.constantFrom('G', 'Am7', 'G-D', '[C]', '(D)', 'Do', 'H', '|', '-', ' ', 'Verse', '1.', 'Key:', 'lift', '(', ']'),
+    fc.string({ unit: 'binary' }),
+  );
+  const row = fc.array(word).map((words) => ({ text: words.join(' ') }));
+  fc.assert(
+    fc.property(fc.array(row, { size: 'medium' }), (rows) => {
+      const { title, lines } = importRows(rows, '').content;
+      expect(title).not.toBe('');
+      for (const { chords } of lines) {
+        expect(chords.every(({ pos, chord }, index) => chord !== '' && pos >= (chords[index - 1]?.pos ?? 0))).toBe(
+          true,
+        );
+      }
+    }),
+  );
+});
