@@ -23,7 +23,7 @@ async function changeView(song, view) {
 }
 
 test('a song reads back as it was saved', async () => {
-  const song = await addSong(store, { artist: `O'Neil "); --`, tempo: 72.5, sheet: '# 1\n\n[C]夜[G]🎸 \\u0000' });
+  const song = await addSong(store, { artist: `It's "); --`, tempo: 72.5, sheet: '# 1\n\n[C]夜[G]🎸 \\u0000' });
   expect(await getSong(store, song.id)).toEqual(song);
 });
 

@@ -12,7 +12,7 @@ const VERSIONS = Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1)
 const SONG = {
   id: 'hymn',
   title: 'Morning Hymn',
-  artist: 'René',
+  artist: 'Mélodie populaire',
   originalKey: 'G',
   originalCapo: 2,
   tempo: 84,

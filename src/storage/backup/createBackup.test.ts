@@ -9,7 +9,7 @@ let store, fileStorage;
 beforeEach(async () => {
   store = await openTestStore();
   fileStorage = createTestFileStorage();
-  await addNumberedSongs(store, 25, () => ({ artist: 'René 🎸' }));
+  await addNumberedSongs(store, 25, () => ({ artist: 'Mélodie populaire 🎸' }));
 });
 
 async function listFileNames() {
