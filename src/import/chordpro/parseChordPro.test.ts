@@ -36,6 +36,7 @@ describe('lines', () => {
     ['markup', '[<b>G</b>]<i>Lift</i>', ['[G]Lift']],
     ['a continued line', '[G]Lift \\\n  the lamp', ['[G]Lift the lamp']],
     ['chords over lyrics', 'G        C\nLift the lamp', ['[G]Lift the [C]lamp']],
+    ['a chord row with a remark', 'G C D Em play softly', ['chord: G C D Em play softly']],
     ['German names', '[G]Hebt [H7]das [e]Glas', ['[G]Hebt [B7]das [Em]Glas']],
     ['Latin names', '[Do]Alza [La-]la [Sol7]voce', ['[C]Alza [Am]la [G7]voce']],
     ['a phrase in braces', '[G]Lift {oh yes}', ['[G]Lift {oh yes}']],

@@ -13,12 +13,14 @@ const SUNG_WORDS_PATTERN =
   /[a-z]{3}[a-z'’][,.;:!?]? ["“']?[A-Za-z][a-z]|[a-z]{2}[,.;!?]? [A-Za-z][a-z]{3}|[a-z]{6}[,.;!?]/;
 /** Signs of a label, a field, a remark, tablature or chords beside the words. */
 const NOT_ONLY_LYRIC_PATTERN = /[\d|#/(){}©=*_\\]|[^ .,;!?] {2}|^[^:,]{0,20}:|^ *(?:repeat|key|[ck]apo|copyright)/i;
-const CREDIT_PATTERN = /^ *(?:words|music|lyrics|written|composed) /i;
+const CREDIT_OR_CHORDS_PATTERN = /^ *(?:Words|Music|Lyrics|Written|Composed) |\b[A-H]b?m? [A-H]b?m?\b/;
 const MAX_UNNUMBERED_LABEL_LENGTH = 24;
 
 /** A quick test that passes most lyrics and no row of another kind. Such a row needs no classification. */
 export function isEvidentLyric(text: string): boolean {
-  if (!SUNG_WORDS_PATTERN.test(text) || NOT_ONLY_LYRIC_PATTERN.test(text) || CREDIT_PATTERN.test(text)) return false;
+  if (!SUNG_WORDS_PATTERN.test(text) || NOT_ONLY_LYRIC_PATTERN.test(text) || CREDIT_OR_CHORDS_PATTERN.test(text)) {
+    return false;
+  }
   return text.length > MAX_UNNUMBERED_LABEL_LENGTH || /[,;!?]/.test(text) || parseSectionLabel(text) === null;
 }
 
