@@ -33,7 +33,7 @@ function sumCounts(chordUses: ChordUse[]): number {
 
 /**
  * Returns the settings that sound like `setting` with the most open shapes, best first; a tie goes to the lower fret.
- * A capo is suggested only if it beats playing without one.
+ * A capo is suggested only if it beats playing without one; if none does, no capo is the suggestion.
  */
 export function suggestCapos(chordUses: ChordUse[], setting: KeySetting): KeySetting[] {
   const candidates = Array.from({ length: MAX_SUGGESTED_CAPO + 1 }, (_, capo) => {
@@ -42,8 +42,8 @@ export function suggestCapos(chordUses: ChordUse[], setting: KeySetting): KeySet
     return { candidate, openShare: sumCounts(openUses) / sumCounts(chordUses) };
   });
   const shareWithoutCapo = candidates[0]?.openShare ?? 0;
-  return candidates
-    .filter(({ candidate, openShare }) => candidate.capo === 0 || openShare > shareWithoutCapo)
+  const easierCandidates = candidates.filter(({ openShare }) => openShare > shareWithoutCapo);
+  return (easierCandidates.length > 0 ? easierCandidates : candidates.slice(0, 1))
     .filter(({ openShare }) => openShare >= MIN_OPEN_SHARE)
     .sort((a, b) => b.openShare - a.openShare || a.candidate.capo - b.candidate.capo)
     .slice(0, MAX_SUGGESTION_COUNT)

@@ -1,6 +1,6 @@
 import { MIXED_SONG, SET_SONGS, SUNDAY_SET } from '../fixtures/sheets';
 import { AMAZING_GRACE, LONG_TITLE_SONG } from '../fixtures/songs';
-import { openApp, tapControl, test } from '../support/browserApp';
+import { dragBy, openApp, tapControl, test } from '../support/browserApp';
 import { captureScene } from './captureScene';
 
 const SONG_PATH = `/song/${AMAZING_GRACE.id}`;
@@ -10,7 +10,8 @@ async function openSong(page, song, library = {}) {
 }
 
 async function closeSheet(page) {
-  await page.getByRole('button', { name: 'Close' }).tap({ position: { x: 8, y: 8 } });
+  await dragBy(page.getByRole('dialog').getByRole('heading'), { y: 110 });
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 test('lead sheet', async ({ page }) => {

@@ -27,7 +27,7 @@ export function useAutoscroll({ song, scroll, canScroll, isInFront }: Autoscroll
   useScrollAnimation({ scroll, isActive: isRunning && isInFront, pointsPerSecond, onEnd: stop });
 
   function start() {
-    if (scroll.sharedValues.isAtEnd.get()) void scroll.jumpToBlock(0);
+    if (scroll.isAtEnd.get()) void scroll.jumpToBlock(0);
     setIsStarted(true);
   }
 

@@ -38,9 +38,9 @@ describe('examples', () => {
   test('a line wraps between words into balanced rows', () => {
     expect(drawLine('Twas [G]grace that [G7]taught my [C]heart to [G]fear', 38)).toEqual([
       '     G          G7',
-      'Twas grace that taught my',
-      '  C        G',
-      '  heart to fear',
+      'Twas grace that taught',
+      '     C        G',
+      '  my heart to fear',
     ]);
   });
 

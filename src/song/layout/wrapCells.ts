@@ -4,8 +4,8 @@ import type { Cell } from './cells';
 export const TOKEN_GAP = 1;
 /** The indent of every row of a line after its first, in columns. */
 export const CONTINUATION_INDENT = 2;
-/** Balanced rows may be this much wider than their average, which leaves room to end at a word. */
-const BALANCE_TOLERANCE_RATIO = 1.3;
+/** Balanced rows may exceed their average width by this many columns, to end at a word. The first that works wins. */
+const BALANCE_TOLERANCES = [3, 7];
 
 /** Returns the index of the first cell from `startIndex` that ends beyond `columnCount`, or the cell count. */
 export function findOverflowIndex(cells: Cell[], startIndex: number, columnCount: number): number {
@@ -52,9 +52,11 @@ export function wrapCells(cells: Cell[], columnCount: number): Cell[][] {
   const rows = fillRows(cells, columnCount);
   if (rows.length < 2) return rows;
   const lineWidth = cells.reduce((sum, cell) => sum + cell.lyricWidth + cell.gap, 0);
-  const balancedColumnCount = (lineWidth / rows.length) * BALANCE_TOLERANCE_RATIO;
-  if (balancedColumnCount >= columnCount) return rows;
-  const balancedRows = fillRows(cells, balancedColumnCount);
-  const isUsable = balancedRows.length === rows.length && balancedRows.every((row) => row[0]?.startsWord);
-  return isUsable ? balancedRows : rows;
+  for (const tolerance of BALANCE_TOLERANCES) {
+    const balancedColumnCount = lineWidth / rows.length + tolerance;
+    if (balancedColumnCount >= columnCount) break;
+    const balancedRows = fillRows(cells, balancedColumnCount);
+    if (balancedRows.length === rows.length && balancedRows.every((row) => row[0]?.startsWord)) return balancedRows;
+  }
+  return rows;
 }

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
-import { formatCopyright } from '../../../export/songFacts';
 
 /** The height of a copyright notice of one row. */
 export const COPYRIGHT_HEIGHT = 34;
@@ -14,14 +13,14 @@ interface SheetFooterProps {
 
 export function SheetFooter({ copyright, width, coveredHeight }: SheetFooterProps) {
   return (
-    <View style={[styles.footer, { width, paddingBottom: coveredHeight }]}>
+    <View style={[styles.footer, { paddingBottom: coveredHeight }]}>
       {copyright !== '' && (
-        <Text variant="caption" color="textMuted" style={styles.copyright}>
-          {formatCopyright(copyright)}
+        <Text variant="caption" color="textMuted" style={[styles.copyright, { width }]}>
+          {copyright}
         </Text>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ footer: { alignSelf: 'center' }, copyright: { paddingVertical: 8 } });
+const styles = StyleSheet.create({ footer: { alignItems: 'center' }, copyright: { paddingVertical: 8 } });

@@ -12,6 +12,9 @@ import { useSongSwipe } from './useSongSwipe';
 const PREVIOUS_PAGE_HEIGHT_RATIO = 1 / 3;
 const MAX_TAP_DISTANCE_PT = 12;
 
+/** For a scroll view inside SheetGestures. The detector's own `touchAction` does not reach into one. */
+export const SCROLL_VIEW_STYLE = { flex: 1, touchAction: 'pan-y' };
+
 interface SheetGesturesProps {
   fontSize: number;
   isStageMode: boolean;
@@ -31,6 +34,12 @@ export function SheetGestures(props: SheetGesturesProps) {
   const startFontSize = useSharedValue(fontSize);
   const { swipe, swipeStyle } = useSongSwipe(set);
 
+  function setTouchCount(touchCount: number) {
+    isTouched.set(touchCount > 0);
+    setHasSeveralTouches(touchCount > 1);
+  }
+  const handleTouches = (event: GestureResponderEvent) => setTouchCount(event.nativeEvent.touches.length);
+
   const pinch = usePinchGesture({
     testID: 'sheet-pinch',
     enabled: !isStageMode,
@@ -40,6 +49,8 @@ export function SheetGestures(props: SheetGesturesProps) {
       const pinchedSize = clampFontSize(startFontSize.get() * scale);
       if (pinchedSize !== fontSize) onFontSizeChange(pinchedSize);
     },
+    // Wrapping anew can unmount the views under the fingers, which then report no end of their touch.
+    onDeactivate: () => setTouchCount(0),
   });
   const tap = useTapGesture({
     testID: 'page-tap',
@@ -49,12 +60,6 @@ export function SheetGestures(props: SheetGesturesProps) {
       scheduleOnRN(onTurnPage, y < height.get() * PREVIOUS_PAGE_HEIGHT_RATIO ? 'previous' : 'next'),
   });
   const gesture = useCompetingGestures(pinch, swipe, tap);
-
-  function setTouchCount(touchCount: number) {
-    isTouched.set(touchCount > 0);
-    setHasSeveralTouches(touchCount > 1);
-  }
-  const handleTouches = (event: GestureResponderEvent) => setTouchCount(event.nativeEvent.touches.length);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

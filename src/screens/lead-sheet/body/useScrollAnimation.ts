@@ -19,8 +19,7 @@ interface ScrollAnimationOptions {
 
 /** Scrolls the sheet on the UI thread while `isActive`, and gives way to every other movement. */
 export function useScrollAnimation({ scroll, isActive, pointsPerSecond, onEnd }: ScrollAnimationOptions): void {
-  const { listRef, scrollViewRef, isTouched, isDragging, isJumping } = scroll;
-  const { scrollOffset, isAtEnd } = scroll.sharedValues;
+  const { listRef, scrollViewRef, scrollOffset, isAtEnd, isTouched, isDragging, isJumping } = scroll;
   // Keeps the fractions of a pixel that the scroll view rounds away.
   const exactOffset = useSharedValue(0);
   const remainingDelayMs = useSharedValue(0);

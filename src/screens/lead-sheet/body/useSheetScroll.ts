@@ -1,5 +1,5 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import type { PageDirection } from '../../../services/Services';
@@ -16,7 +16,6 @@ export function useSheetScroll() {
   const isTouched = useSharedValue(false);
   const isDragging = useSharedValue(false);
   const isJumping = useSharedValue(false);
-  const sharedValues = useMemo(() => ({ scrollOffset, isAtEnd }), [scrollOffset, isAtEnd]);
   const firstVisibleIndexRef = useRef(0);
   /** The jump in progress. A second page turn continues from its target, so that none is lost. */
   const jumpRef = useRef<{ offset?: number } | null>(null);
@@ -50,7 +49,8 @@ export function useSheetScroll() {
   return {
     listRef,
     scrollViewRef,
-    sharedValues,
+    scrollOffset,
+    isAtEnd,
     isTouched,
     isDragging,
     isJumping,

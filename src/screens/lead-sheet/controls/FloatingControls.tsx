@@ -25,7 +25,7 @@ interface FloatingControlsProps {
 export function FloatingControls({ autoscroll, stageMode, bottomInset }: FloatingControlsProps) {
   const styles = useStyles();
   const { canScroll, isRunning, speedLevel } = autoscroll;
-  const pillProps = { shape: 'pill', variant: 'secondary', style: styles.raised } as const;
+  const buttonProps = { variant: 'secondary', style: styles.raised } as const;
   return (
     <View style={[styles.controls, { bottom: bottomInset + MARGIN }]}>
       {isRunning && (
@@ -47,8 +47,8 @@ export function FloatingControls({ autoscroll, stageMode, bottomInset }: Floatin
       )}
       {!stageMode.isOn && !isRunning && (
         <>
-          <Button title="Stage" label="Stage mode" icon={Maximize} onPress={stageMode.enter} {...pillProps} />
-          {canScroll && <Button title="Scroll" icon={Play} onPress={autoscroll.start} {...pillProps} />}
+          <IconButton label="Stage mode" icon={Maximize} onPress={stageMode.enter} {...buttonProps} />
+          {canScroll && <Button title="Scroll" icon={Play} shape="pill" onPress={autoscroll.start} {...buttonProps} />}
         </>
       )}
     </View>

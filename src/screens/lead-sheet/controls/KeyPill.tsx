@@ -55,7 +55,7 @@ export function KeyPill({ song, isCompact, onStep, onPress }: KeyPillProps) {
 }
 
 const styles = StyleSheet.create({
-  pill: { flexGrow: 1, flexBasis: 136 },
+  pill: { flexGrow: 1, flexBasis: 124 },
   // The negative margin lends the text the blank sides of − and +.
   key: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3, marginHorizontal: -6 },
   name: { flexShrink: 1 },
