@@ -251,6 +251,21 @@ describe('screen', () => {
     expect(screen.getByRole('button', { name: 'Add lyrics and chords' })).toBeOnTheScreen();
   });
 
+  test('a song that fails to load opens on Try again', async () => {
+    let database;
+    await renderApp({
+      songs: [IT_IS_WELL],
+      async prepare(services) {
+        database = await services.openDatabase();
+        services.openDatabase = async () => database;
+      },
+    });
+    jest.spyOn(database, 'query').mockRejectedValueOnce(new Error('disk I/O error'));
+    await act(() => router.navigate(`/song/${IT_IS_WELL.id}`));
+    await pressControl('Try again');
+    expectKey('C major');
+  });
+
   test('a deleted song leads back to the library', async () => {
     const app = await renderApp({ initialUrl: '/song/deleted' });
     await pressControl('Go to the library');

@@ -74,6 +74,7 @@ test('set player', async ({ page }) => {
   await captureScene(page, 'set-player-songs');
   await closeSheet(page);
   await tapControl(page, 'Stage mode');
+  await page.getByText('Tap to go on').waitFor({ state: 'detached' });
   await captureScene(page, 'set-player-stage');
 });
 

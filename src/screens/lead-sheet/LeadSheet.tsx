@@ -15,6 +15,7 @@ import { FLOATING_CONTROLS_HEIGHT, FloatingControls } from './controls/FloatingC
 import { SetBar } from './controls/SetBar';
 import { SongHeader } from './controls/SongHeader';
 import { StageHeader } from './controls/StageHeader';
+import { StageHint } from './controls/StageHint';
 import type { SetPosition } from './setPosition';
 import type { OpenSheet } from './sheets/openSheet';
 import { SongSheets } from './sheets/SongSheets';
@@ -78,6 +79,7 @@ export function LeadSheet({ song, set, stageMode, onKeyChange }: LeadSheetProps)
             />
           )}
         </SheetGestures>
+        {stageMode.showsHint && <StageHint />}
         {content.blocks.length > 0 && (
           <FloatingControls autoscroll={autoscroll} stageMode={stageMode} bottomInset={bottomInset} />
         )}

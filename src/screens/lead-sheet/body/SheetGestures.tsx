@@ -9,7 +9,7 @@ import type { SetPosition } from '../setPosition';
 import { useSongSwipe } from './useSongSwipe';
 
 /** A tap in this upper share of the sheet turns back. Turning on is more common and gets the rest. */
-const PREVIOUS_PAGE_HEIGHT_RATIO = 1 / 3;
+export const PREVIOUS_PAGE_HEIGHT_RATIO = 1 / 3;
 const MAX_TAP_DISTANCE_PT = 12;
 
 /** For a scroll view inside SheetGestures. The detector's own `touchAction` does not reach into one. */

@@ -1,6 +1,5 @@
 import { AnimatedLegendList } from '@legendapp/list/reanimated';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import { getSheetMetrics } from '../../../components/sheet/sheetMetrics';
 import type { Block } from './blocks';
 import { SheetBlock, type BlockOptions } from './SheetBlock';
@@ -21,12 +20,10 @@ function getBlockKey(block: Block): string {
 
 /** Only the blocks on screen are transposed and laid out. The list keeps the first of them still when they resize. */
 export function SheetList({ blocks, options, footer, scroll, isScrollEnabled }: SheetListProps) {
-  const { listRef, scrollViewRef, scrollOffset, isAtEnd, isDragging, getFirstVisibleIndex, setFirstVisibleIndex } =
-    scroll;
+  const { listRef, scrollViewRef, isAtEnd, isDragging, getFirstVisibleIndex, setFirstVisibleIndex } = scroll;
   const { tokenHeight, lyricHeight, lineGap } = getSheetMetrics(options.fontSize);
   const [initialIndex] = useState(() => Math.min(getFirstVisibleIndex(), blocks.length - 1));
   const sharedValues = useMemo(() => ({ isAtEnd }), [isAtEnd]);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   return (
     <AnimatedLegendList
       testID="sheet-list"
@@ -45,7 +42,6 @@ export function SheetList({ blocks, options, footer, scroll, isScrollEnabled }: 
       recycleItems={false}
       showImmediately
       scrollEnabled={isScrollEnabled}
-      onScroll={handleScroll}
       onScrollBeginDrag={() => isDragging.set(true)}
       onScrollEndDrag={() => isDragging.set(false)}
       style={SCROLL_VIEW_STYLE}

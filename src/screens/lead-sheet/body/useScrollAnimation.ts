@@ -1,5 +1,5 @@
 import { useCallback, useEffect } from 'react';
-import { scrollTo, useFrameCallback, useSharedValue, type FrameInfo } from 'react-native-reanimated';
+import { scrollTo, useFrameCallback, useScrollOffset, useSharedValue, type FrameInfo } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { SheetScroll } from './useSheetScroll';
 
@@ -19,7 +19,8 @@ interface ScrollAnimationOptions {
 
 /** Scrolls the sheet on the UI thread while `isActive`, and gives way to every other movement. */
 export function useScrollAnimation({ scroll, isActive, pointsPerSecond, onEnd }: ScrollAnimationOptions): void {
-  const { listRef, scrollViewRef, scrollOffset, isAtEnd, isTouched, isDragging, isJumping } = scroll;
+  const { listRef, scrollViewRef, isAtEnd, isTouched, isDragging, isJumping } = scroll;
+  const scrollOffset = useScrollOffset(isActive ? scrollViewRef : null);
   // Keeps the fractions of a pixel that the scroll view rounds away.
   const exactOffset = useSharedValue(0);
   const remainingDelayMs = useSharedValue(0);
@@ -59,7 +60,9 @@ export function useScrollAnimation({ scroll, isActive, pointsPerSecond, onEnd }:
   useEffect(() => {
     // The list must not hold on to an earlier target while it is scrolled from the UI thread.
     if (isActive && !isJumping.get()) listRef.current?.cancelScroll();
-    exactOffset.set(scrollOffset.get());
+    const startOffset = listRef.current?.getState().scroll ?? 0;
+    scrollOffset.set(startOffset);
+    exactOffset.set(startOffset);
     setActive(isActive);
   }, [exactOffset, isActive, isJumping, listRef, scrollOffset, setActive]);
 }

@@ -11,7 +11,6 @@ export type SheetScroll = ReturnType<typeof useSheetScroll>;
 export function useSheetScroll() {
   const listRef = useRef<LegendListRef>(null);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useSharedValue(0);
   const isAtEnd = useSharedValue(false);
   const isTouched = useSharedValue(false);
   const isDragging = useSharedValue(false);
@@ -49,7 +48,6 @@ export function useSheetScroll() {
   return {
     listRef,
     scrollViewRef,
-    scrollOffset,
     isAtEnd,
     isTouched,
     isDragging,
