@@ -25,7 +25,7 @@ export function SetBar({ set, isLocked, onShowSongs }: SetBarProps) {
   const nextText = nextEntry ? `Next: ${nextEntry.song.title}` : 'Last song';
   const texts = (
     <>
-      <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.progress}>
         {progressText}
       </Text>
       <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.next}>
@@ -67,5 +67,6 @@ const useStyles = createStyles((colors) => ({
   lockedRow: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   texts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
   button: { flex: 1 },
+  progress: { flexShrink: 0 },
   next: { flexShrink: 1, fontSize: 14 },
 }));
