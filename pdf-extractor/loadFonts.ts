@@ -72,7 +72,9 @@ export async function loadFonts(page: PDFPageProxy, operatorList: OperatorList):
   const fonts = new Map<string, LoadedFont>();
   for (const fontId of fontIds) {
     // pdf.js resolves a font that failed to load with its error message.
-    const font = await new Promise<PdfJsFont | string>((resolve) => page.commonObjs.get(fontId, resolve));
+    const font = await new Promise<PdfJsFont | string>((resolve) => {
+      page.commonObjs.get(fontId, resolve);
+    });
     if (typeof font !== 'string') fonts.set(fontId, describeFont(font));
   }
   return fonts;

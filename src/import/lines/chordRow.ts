@@ -47,11 +47,15 @@ export function hasChordShape(text: string): boolean {
   return CHORD_SHAPE_PATTERN.test(text);
 }
 
+export function isPlainWord({ kind, text }: Token): boolean {
+  return kind === 'word' && !hasChordShape(text);
+}
+
 /** A word with the shape of a chord does not count against the row. */
 export function isChordRow(tokens: Token[]): boolean {
   const chordCount = countTokens(tokens, 'chord');
   if (chordCount === 0) return false;
-  const wordCount = countWhere(tokens, ({ kind, text }) => kind === 'word' && !hasChordShape(text));
+  const wordCount = countWhere(tokens, isPlainWord);
   return chordCount / (chordCount + wordCount) >= MIN_CHORD_SHARE;
 }
 

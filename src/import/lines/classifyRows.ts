@@ -1,7 +1,7 @@
 import type { Line } from '../../song/line';
 import { readAnnotatedChords } from './annotatedChords';
 import type { ChordReader, Token } from './chordReader';
-import { countTokens, hasNoChordMarker, isChordRow, rereadWords, tokenizeRow } from './chordRow';
+import { hasNoChordMarker, isChordRow, isPlainWord, rereadWords, tokenizeRow } from './chordRow';
 import { findEdgeRanges, findInlineRanges } from './inlineChords';
 import { createInlineLine } from './inlineLine';
 import { parseMetadataRow } from './metadata';
@@ -51,7 +51,7 @@ export function classifyRows(sourceRows: Row[], reader: ChordReader): Classified
     return { row, leadingLabel: label, tokens, role: classifyRow(row, tokens, reader) };
   });
   const isLyricRow = tokenizedRows.map(
-    ({ role, tokens }) => role.kind === 'text' || (role.kind === 'chords' && countTokens(tokens, 'word') > 0),
+    ({ role, tokens }) => role.kind === 'text' || (role.kind === 'chords' && tokens.some(isPlainWord)),
   );
   const rangesByRow = findInlineRanges(
     tokenizedRows.map(({ row }) => row),

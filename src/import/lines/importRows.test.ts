@@ -151,23 +151,23 @@ describe('notation', () => {
 
 describe('header', () => {
   test.each([
-    ['The Netmakers', { artist: 'The Netmakers' }],
-    ['Words and music by Ann Reed', { artist: 'Ann Reed' }],
+    ['Isaac Watts', { artist: 'Isaac Watts' }],
+    ['Words and music by Isaac Watts', { artist: 'Isaac Watts' }],
     ['Key - G | Tempo - 66 | Time - 9/8', { originalKey: 'G', tempo: 66, timeSignature: '9/8' }],
     ['Tonalità Mi-', { originalKey: 'Em' }],
     ['Capo 3rd fret', { originalCapo: 3 }],
     ['Capo: IV', { originalCapo: 4 }],
     ['Capo 40', { originalCapo: 0 }],
-    ['© 2020 Netmaker Music', { copyright: '© 2020 Netmaker Music' }],
+    ['© Public Domain', { copyright: '© Public Domain' }],
   ])('"%s" under the title gives %j', (row, fields) => {
     const content = importContent(`Harbor Song\n${row}\n\nG C D Em\nlift the lamp`);
     expect(content).toMatchObject({ title: 'Harbor Song', ...fields, lines: [{ type: 'chordlyric' }] });
   });
 
   test('an artist after a dash is not part of the title', () => {
-    expect(importContent('Harbor Song - The Netmakers\n\nG\nlift')).toMatchObject({
+    expect(importContent('Harbor Song - Isaac Watts\n\nG\nlift')).toMatchObject({
       title: 'Harbor Song',
-      artist: 'The Netmakers',
+      artist: 'Isaac Watts',
     });
   });
 

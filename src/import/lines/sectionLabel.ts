@@ -38,6 +38,7 @@ const BADGE_PATTERN = /^(\p{Lu})\p{L}?\d? (?=\1)/u;
 const PREFIX_PATTERN =
   /^\s*(?!\s)(?:\[([^[\]]{2,30})\]:?|\(([^()]{2,30})\):?|([^:(][^:]{1,30}):(?!\/)|(\p{L}{2,5}\.)(?=\s))/u;
 const MAX_LABEL_LENGTH = 60;
+const MAX_PADDED_LABEL_LENGTH = 160;
 
 function removeDecoration(text: string): string {
   const label = DECORATED_PATTERN.exec(text)?.[1] ?? text;
@@ -47,7 +48,7 @@ function removeDecoration(text: string): string {
 
 /** Returns the section label that `text` consists of, without brackets and colon, or null. */
 export function parseSectionLabel(text: string): string | null {
-  if (!NAME_HINT_PATTERN.test(text)) return null;
+  if (text.length > MAX_PADDED_LABEL_LENGTH || !NAME_HINT_PATTERN.test(text)) return null;
   const compactText = text.trim().replace(/\s+/g, ' ');
   if (compactText.length > MAX_LABEL_LENGTH) return null;
   const label = removeDecoration(compactText);

@@ -10,7 +10,7 @@ const MIN_LYRIC_LENGTH = 8;
 const MAX_SPLIT_DEPTH = 6;
 const MAX_GUTTER_WIDTH_EM = 2;
 /** Bar lines, beat marks and counts. */
-const MARK_PATTERN = /^[^\p{L}]*\p{L}?[^\p{L}]*$/u;
+const MARK_PATTERN = /^\P{L}*(?:\p{L}\P{L}*)?$/u;
 
 function getRole({ words, text }: Segment, isChordWord: ChordWordTest): ColumnSegment['role'] {
   if (words.every((word) => isChordWord(word.text) || MARK_PATTERN.test(word.text))) {

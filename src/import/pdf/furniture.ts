@@ -4,7 +4,7 @@ import { isTablature } from '../lines/specialRows';
 import { groupBy } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
 import { findSegments, type Segment } from './segments';
-import { MAX_SCRIPT_OFFSET_EM, type Word, type WordPage } from './words';
+import { MAX_SCRIPT_OFFSET_EM, type WordPage } from './words';
 
 /** Headers and footers lie within this share of the page's height from its edge. */
 const MARGIN_HEIGHT_SHARE = 0.15;
@@ -28,6 +28,8 @@ interface MarginSegment extends Segment {
   isOutermost: boolean;
   /** Whether a gap separates it, with the rest of the margin, from the song. */
   isSetApart: boolean;
+  /** Points from the outermost row to the next one. */
+  gapInwards: number;
 }
 
 /** Lists the segments in one margin, from the edge inwards, up to the first chord. */
@@ -45,6 +47,8 @@ function listMarginSegments(
   const segments = findSegments(nearWords, SEGMENT_MAX_GAP_EM).sort((a, b) => getDepth(a.y) - getDepth(b.y));
   const depths = segments.map(({ y }) => getDepth(y));
   const firstGapIndex = depths.findIndex((depth, index) => (depths[index + 1] ?? Infinity) - depth >= minGap);
+  const isInOutermostRow = (depth: number) => depth - (depths[0] ?? 0) < bodyFontSize / 2;
+  const gapInwards = (depths.find((depth) => !isInOutermostRow(depth)) ?? Infinity) - (depths[0] ?? 0);
   const isChordSegment = ({ words }: Segment) =>
     words.every(({ text }) => isChordWord(text)) || words.some(({ text }) => text.startsWith('[') && isChordWord(text));
   const chordDepth = depths[segments.findIndex(isChordSegment)] ?? Infinity;
@@ -52,9 +56,9 @@ function listMarginSegments(
   const songDepth = chordDepth - (isFooter ? minGap : bodyFontSize * MAX_SCRIPT_OFFSET_EM);
   return segments.flatMap((segment, index) => {
     const depth = depths[index] ?? 0;
-    const isOutermost = depth - (depths[0] ?? 0) < segment.fontSize / 2;
+    const isOutermost = isInOutermostRow(depth);
     return depth < Math.min(maxDepth, songDepth)
-      ? { ...segment, pageIndex, isFooter, isOutermost, isSetApart: index <= firstGapIndex }
+      ? { ...segment, pageIndex, isFooter, isOutermost, isSetApart: index <= firstGapIndex, gapInwards }
       : [];
   });
 }
@@ -71,15 +75,16 @@ function isPageStamp(
 /** Small print at the foot of a page is a footer. So is a lone last row, if the page `hasFooterRow`. */
 function isFooterNote(
   segment: MarginSegment,
-  { words, height }: WordPage,
+  { height }: WordPage,
   bodyFontSize: number,
   hasFooterRow: boolean,
 ): boolean {
-  const { text, fontSize, y, isFooter, isOutermost, isSetApart } = segment;
+  const { text, fontSize, y, isFooter, isOutermost, isSetApart, gapInwards } = segment;
   if (!isFooter || !isSetApart || y < height * (1 - FOOTER_HEIGHT_SHARE) || isSongContent(text)) return false;
-  const isCloseAbove = (word: Word) => word.y < y - fontSize && word.y > y - MIN_LONE_FOOTER_GAP_EM * fontSize;
+
   return (
-    fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO || (hasFooterRow && isOutermost && !words.some(isCloseAbove))
+    fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO ||
+    (hasFooterRow && isOutermost && gapInwards >= MIN_LONE_FOOTER_GAP_EM * fontSize)
   );
 }
 

@@ -22,10 +22,10 @@ describe('header', () => {
     const header = [
       createTitleRun('Harbor Song'),
       { text: 'Key of G', x: 480, y: 56 },
-      { text: 'The Netmakers', x: 50, y: 80 },
+      { text: 'Isaac Watts', x: 50, y: 80 },
     ];
     const content = await importRuns([...header, ...layOutChords(VERSE)]);
-    expect(content).toMatchObject({ title: 'Harbor Song', artist: 'The Netmakers', originalKey: 'G' });
+    expect(content).toMatchObject({ title: 'Harbor Song', artist: 'Isaac Watts', originalKey: 'G' });
   });
 
   test('a wrapped title is joined', async () => {
@@ -40,8 +40,8 @@ describe('header', () => {
   });
 
   test('a copyright notice in the footer becomes a field', async () => {
-    const footer = { text: '© 2020 Netmaker Music', x: 200, y: 810, size: 8 };
-    expect((await importRuns([...layOutChords(VERSE), footer])).copyright).toBe('© 2020 Netmaker Music');
+    const footer = { text: '© Public Domain', x: 200, y: 810, size: 8 };
+    expect((await importRuns([...layOutChords(VERSE), footer])).copyright).toBe('© Public Domain');
   });
 
   test('a label in the margin starts a section', async () => {
@@ -56,7 +56,7 @@ describe('page furniture', () => {
   });
 
   test('a running footer is dropped', async () => {
-    const footer = { text: 'Netmakers Song Circle', x: 50, y: 810 };
+    const footer = { text: 'Songs of the Coast', x: 50, y: 810 };
     const pages = [VERSE, CHORUS].map((lines) => ({ runs: [...layOutChords(lines), footer] }));
     expect(listLines(await importGeneratedPdf(pages))).toEqual([...VERSE, ...CHORUS]);
   });
