@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { MIN_TOUCH_SIZE } from '../../src/theme/metrics';
+import { withSystemFontScale } from './withSystemFontScale';
 
 /** The standard phone is last, so that a scene continues at the size it started with. */
 const DEVICES = [
@@ -22,7 +23,10 @@ function listInaccessibleControls(page) {
   }, MIN_TOUCH_SIZE);
 }
 
-/** Writes screenshots/<sceneName>.<device>.<theme>.png for every device and both themes, and checks the controls. */
+/**
+ * Writes screenshots/<sceneName>.<device>.<theme>.png for every device and both themes, and one at 200% text size.
+ * Also checks the controls.
+ */
 export async function captureScene(page, sceneName) {
   const session = await page.context().newCDPSession(page);
   for (const { name, width, height, insets } of DEVICES) {
@@ -35,4 +39,8 @@ export async function captureScene(page, sceneName) {
     }
     expect.soft(await listInaccessibleControls(page), `${sceneName} on ${name}`).toEqual([]);
   }
+  await withSystemFontScale(page, 2, async () => {
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: `screenshots/${sceneName}.large-text.light.png` });
+  });
 }

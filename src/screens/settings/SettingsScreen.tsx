@@ -4,6 +4,7 @@ import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { Card } from '../../components/Card';
+import { INSTRUMENT_OPTIONS } from '../../components/chord-detail/instrumentOptions';
 import { CHORD_FORMAT_OPTIONS, CHORD_FORMAT_TITLES } from '../../components/chordFormatOptions';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -24,10 +25,6 @@ const ACCIDENTAL_DESCRIPTIONS = {
   sharp: 'Always sharps: A#, never Bb.',
   flat: 'Always flats: Gb, never F#.',
 };
-const INSTRUMENT_OPTIONS = [
-  { value: 'guitar', title: 'Guitar' },
-  { value: 'ukulele', title: 'Ukulele' },
-] as const;
 const THEME_OPTIONS = [
   { value: 'system', title: 'System' },
   { value: 'light', title: 'Light' },
