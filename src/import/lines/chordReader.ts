@@ -36,6 +36,7 @@ const SEPARABLE_PATTERN = /[^\p{L}]/u;
 const CYRILLIC_HOMOGLYPHS = 'АВСЕН';
 const LATIN_HOMOGLYPHS = 'ABCEH';
 const CYRILLIC_HOMOGLYPH_PATTERN = new RegExp(`[${CYRILLIC_HOMOGLYPHS}]`, 'g');
+const FULLWIDTH_OR_SUPERSCRIPT_PATTERN = /[\uff01-\uff5e¹²³⁴-⁹]/g;
 export const NOTE_START_PATTERN = /^\(?(?:[a-h]|r[eé]|mi|sol|l[aá]|si)/i;
 
 /** A chart in English letters may still have a lowercase note, or an H for B. */
@@ -43,10 +44,15 @@ function normalizeEnglishNotes(text: string): string {
   return text.replace(/^\(?[a-gH]|\/[a-gH](?!dd)/g, (note) => note.toUpperCase().replace('H', 'B'));
 }
 
+/** Replaces the characters that only look like those of a chord. */
+function replaceLookalikes(word: string): string {
+  return word
+    .replace(CYRILLIC_HOMOGLYPH_PATTERN, (letter) => LATIN_HOMOGLYPHS.charAt(CYRILLIC_HOMOGLYPHS.indexOf(letter)))
+    .replace(FULLWIDTH_OR_SUPERSCRIPT_PATTERN, (character) => character.normalize('NFKC'));
+}
+
 function readChord(word: string, { notation, allowsLowercase }: ChordDialect): string | null {
-  const text = word.replace(CYRILLIC_HOMOGLYPH_PATTERN, (letter) =>
-    LATIN_HOMOGLYPHS.charAt(CYRILLIC_HOMOGLYPHS.indexOf(letter)),
-  );
+  const text = replaceLookalikes(word);
   if (!NOTE_START_PATTERN.test(text)) return null;
   const isLowercase = /^\(?[a-z]/.test(text);
   if (isLowercase && !allowsLowercase && notation !== 'german') return null;

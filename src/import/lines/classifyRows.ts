@@ -28,11 +28,15 @@ export type ClassifiedRow = RowRole & {
 /** Any name in brackets that fills a row is a section: `[Spoken]`. */
 const BRACKETED_NAME_PATTERN = /^\s*\[(\p{L}[^[\]]{0,40})\]:?\s*$/u;
 
+/** The order of the sections by their initials, of which C and B look like chords: `Intro, V1, C, V2, C, B`. */
+const SONG_MAP_PATTERN = /^\s*(?:\p{Lu}[\p{L}\d×]{0,9}[\s,>–-]+){3,}\S{1,10}\s*$/u;
+
 function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
   if (isBlankRow(row) || isRule(row.text)) return { kind: 'blank' };
   if (isTablature(row.text)) return { kind: 'tab' };
   const label = parseSectionLabel(row.text);
   if (label !== null) return { kind: 'section', label };
+  if (/\bV\d/.test(row.text) && SONG_MAP_PATTERN.test(row.text)) return { kind: 'comment' };
   const annotatedTokens = readAnnotatedChords(row, tokens, reader);
   if (annotatedTokens) return { kind: 'chords', tokens: annotatedTokens };
   if (isChordRow(tokens) || hasNoChordMarker(tokens)) {

@@ -52,6 +52,7 @@ describe('chord rows', () => {
     ['G C em', 'G C Em'],
     ['G D/f#', 'G D/F#'],
     ['G Аm', 'G Am'],
+    ['E⁷ Ａｍ', 'E7 Am'],
   ])('the row "%s" has the tokens "%s"', (row, expected) => {
     expect(listTokens(row).join(' ')).toBe(expected);
   });
@@ -74,6 +75,10 @@ describe('chord rows', () => {
 
   test.each(['Tuning: E A D G B E', 'Afinação: E A D G B E', 'G 320003   C x32010'])('"%s" is dropped', (row) => {
     expect(importBody(`${row}\nG\nlift`)).toEqual(['[G]lift']);
+  });
+
+  test('the order of the sections is a comment', () => {
+    expect(importBody('G\nlift\nV1, C, V2, C, B, C')[1]).toBe('{comment: V1, C, V2, C, B, C}');
   });
 
   test('tablature is kept as written', () => {
@@ -169,6 +174,21 @@ describe('header', () => {
       title: 'Harbor Song',
       artist: 'Isaac Watts',
     });
+  });
+
+  test('fields in brackets after the title are not part of it', () => {
+    expect(importContent('Harbor Song [Em, 72 bpm, 6/8]\n\nG C D G\nlift')).toMatchObject({
+      title: 'Harbor Song',
+      originalKey: 'Em',
+      tempo: 72,
+      timeSignature: '6/8',
+    });
+  });
+
+  test('a writer beside an artist is kept as a comment', () => {
+    expect(importContent('Harbor Song\nTraditional\nWords by Isaac Watts\n\nG\nlift').lines[0].text).toBe(
+      'Words by Isaac Watts',
+    );
   });
 
   test('the title falls back to the file name', () => {

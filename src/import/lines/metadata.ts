@@ -29,7 +29,10 @@ function createFieldPattern(source: string): RegExp {
 }
 
 const INLINE_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
-  ['key', createFieldPattern(String.raw`${KEY_NAME}(?!\p{L})${SEPARATOR}\[?(${KEY_VALUE})`)],
+  [
+    'key',
+    createFieldPattern(String.raw`${KEY_NAME}(?!\p{L})${SEPARATOR}\[?(${KEY_VALUE})|(?<=\[)(${KEY_VALUE})(?=, ?\d)`),
+  ],
   ['capo', createFieldPattern(`${CAPO_NAME}${SEPARATOR}${CAPO_VALUE}|(no|sem|sin) ${CAPO_NAME}`)],
   ['tempo', createFieldPattern(String.raw`(?:tempo|bpm|[♩♪])${SEPARATOR}(\d{2,3})(?:\.\d+)?(?: ?bpm)?|(\d{2,3}) ?bpm`)],
   [
@@ -55,7 +58,7 @@ const ROW_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
   ['copyright', /^(.*(?:©|\(c\) ?(?:19|20)\d\d).*|(?:copyright|public domain)\b.*)/i],
 ];
 const FIELD_HINT_PATTERN = /\d|key|to[mno]|[ck]apo|cejilla/i;
-const EMPTY_BRACKETS_PATTERN = /\(\s*\)|\[\s*\]/g;
+const EMPTY_BRACKETS_PATTERN = /\([\s,]*\)|\[[\s,]*\]/g;
 const OUTER_SEPARATOR_PATTERN = /^[\s|·•,;:–-]+|[\s|·•,;:–-]+$/g;
 const MAX_METADATA_ROW_LENGTH = 300;
 

@@ -1,6 +1,8 @@
 import { memoize } from '../../music/memoize';
 import { isChordInAnyNotation } from '../lines/detectDialect';
 
+/** The start of an inline chord. */
+export const BRACKETED_CHORD_PATTERN = /[[(][A-H][#b]?(?:m|\d|sus|\/|[\])])/;
 const CHORD_START_PATTERN = /^[[(|]?(?:[A-H]|Re|RE|Mi|MI|Sol|SOL|La|LA|Si|SI)/;
 
 /** Whether a word may be a chord. Page layout is analyzed before a song's notation is known. */

@@ -66,6 +66,18 @@ test('a right column with only an outro is a column', async () => {
   expect(removeBreaks(lines)).toEqual([...FIRST, '{section: Outro}', '[G] [C] [G]']);
 });
 
+test('a right column with one last lyric is a column', async () => {
+  const lines = await importLines([...layOutChords(FIRST), ...layOutChords(['Carry us home again'], { x: 300 })]);
+  expect(lines).toEqual([...FIRST, 'Carry us home again']);
+});
+
+test('columns of inline chords stay apart above a copyright notice', async () => {
+  const runs = [FIRST, [...SECOND, '© Public Domain']].flatMap((lines, index) =>
+    layOutText(lines.join('\n'), { x: 50 + 250 * index, font: 'regular' }),
+  );
+  expect(removeBreaks(await importLines(runs))).toEqual([...FIRST, ...SECOND]);
+});
+
 test('chords to the right of their lyrics are no column', async () => {
   const lyrics = layOutText('Lift the lantern high\nOver the water\nEvening is falling');
   const lines = await importLines([...lyrics, ...layOutText('G C\nD G\nEm C', { x: 300 })]);

@@ -1,6 +1,7 @@
 import { isBareLabel } from '../lines/sectionLabel';
+import type { ColumnSegment } from './bands';
 import type { ChordWordTest } from './chordWords';
-import { findColumnBand, type ColumnSegment } from './gutters';
+import { findColumnBand } from './gutters';
 import { findSegments, type Segment } from './segments';
 import type { Word } from './words';
 

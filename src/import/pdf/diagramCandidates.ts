@@ -20,7 +20,7 @@ const MAX_WORD_GAP_EM = 0.65;
 const MAX_MARK_SIZE_RATIO = 0.9;
 /** Bounds the search on a page that is crowded with text. */
 const MAX_INSPECTED_WORD_COUNT = 600;
-const DOT_PATTERN = /^[×◦•○●✕]+$/;
+export const DOT_PATTERN = /^[×◦•○●✕]+$/;
 const SMALL_MARK_PATTERN = /^(?:[\dxXoOT]{1,6}|\d{1,2} ?(?:fr\.?|ª)|fr\.?|[IVX]{1,4}|[^\p{L}\d]{1,6})$/u;
 
 function listNeighbors(words: Word[], index: number): Word[] {

@@ -42,6 +42,15 @@ test('an evenly spaced intro before an empty line stays', async () => {
   expect((await importLines(layOutText('G     C     D\n\nG        C\nLift the lantern')))[0]).toBe('[G] [C] [D]');
 });
 
+test('a chord above the number of a small label stays', async () => {
+  const runs = [
+    ...layOutChords(SONG),
+    { text: 'A', x: 100, y: 190, font: 'bold', size: 11 },
+    { text: '* 2', x: 90, y: 218, size: 10 },
+  ];
+  expect(await importLines(runs)).toContain('[A]');
+});
+
 test('the badges of a song map are dropped', async () => {
   const badges = ['I', 'V1', 'C', 'V2', 'C', 'B'].map((text, index) => ({ text, x: 50 + index * 25, y: 90, size: 9 }));
   expect(await importLines([...badges, ...layOutChords(SONG)])).toEqual(SONG);

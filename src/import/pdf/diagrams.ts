@@ -2,12 +2,18 @@ import { hasChordShape } from '../lines/chordRow';
 import { getStyleKey } from '../lines/row';
 import { groupBy } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
-import { findDiagramCandidate, MIN_DIAGRAM_HALF_WIDTH_EM, type DiagramCandidate } from './diagramCandidates';
+import {
+  DOT_PATTERN,
+  findDiagramCandidate,
+  MIN_DIAGRAM_HALF_WIDTH_EM,
+  type DiagramCandidate,
+} from './diagramCandidates';
 import type { Word } from './words';
 
-/** A name in the style of the song's chords needs more evidence: more room, and more evenly spaced neighbors. */
+/** A name in the style of the song's chords needs more evidence: more room, neighbors and digits. */
 const CHORD_STYLE_MIN_CLEARANCE_EM = 3.8;
 const CHORD_STYLE_MIN_NAME_COUNT = 3;
+const CHORD_STYLE_MIN_DIGIT_COUNT = 3;
 const SPACING_TOLERANCE_EM = 0.15;
 /** Marks only this close below a chord are beat marks. */
 const MAX_BEAT_MARK_DEPTH_EM = 1.2;
@@ -48,9 +54,12 @@ function findEvenlySpacedNames(
 
 /** Selects the names among candidates of one style. `songChords` are the other chords in that style. */
 function selectNames(candidates: DiagramCandidate[], songChords: Word[], isChordStyle: boolean): DiagramCandidate[] {
-  const markedNames = candidates.filter(({ word, marks }) =>
-    marks.some((mark) => mark.y > word.y + MAX_BEAT_MARK_DEPTH_EM * word.fontSize),
-  );
+  const markedNames = candidates.filter(({ word, marks }) => {
+    const deepMarks = marks.filter((mark) => mark.y > word.y + MAX_BEAT_MARK_DEPTH_EM * word.fontSize);
+    const minCount =
+      isChordStyle && !deepMarks.some(({ text }) => DOT_PATTERN.test(text)) ? CHORD_STYLE_MIN_DIGIT_COUNT : 1;
+    return deepMarks.length >= minCount;
+  });
   const names = [...markedNames, ...findEvenlySpacedNames(candidates, songChords, isChordStyle)];
   // An open chord has no marks, and the last row of a legend may hold a single name.
   const rowYs = new Set(names.map(({ word }) => Math.round(word.y)));

@@ -1,7 +1,7 @@
 import { parseMetadataRow } from '../lines/metadata';
 import { parseSectionLabel } from '../lines/sectionLabel';
 import { isTablature } from '../lines/specialRows';
-import { groupBy } from '../lines/statistics';
+import { countWhere, groupBy } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
 import { findSegments, type Segment } from './segments';
 import { MAX_SCRIPT_OFFSET_EM, type WordPage } from './words';
@@ -15,6 +15,9 @@ const MIN_MARGIN_GAP_EM = 2;
 /** A footer in the size of the lyrics needs more than a stanza break above it. */
 const MIN_LONE_FOOTER_GAP_EM = 3.2;
 const SMALL_PRINT_MAX_SIZE_RATIO = 0.93;
+const MIN_CHORD_WORD_SHARE = 0.4;
+/** A row that starts this far across the page is centered or right-aligned. */
+const MIN_OFFSET_FOOTER_X_SHARE = 0.3;
 const PAGE_NUMBER_PATTERN = /^[-–— ]*\d{1,3}[-–— ]*$/;
 const PAGE_LABEL_PATTERN =
   /^(?:(?:page|p[aá]gina|pág|pag|seite|p)[.:]? ?\d{1,3}(?: ?(?:\/|of|de|di|von|sur) ?\d{1,3})?|\d{1,3} (?:of|de|di|von|sur) \d{1,3})$/i;
@@ -30,6 +33,11 @@ interface MarginSegment extends Segment {
   isSetApart: boolean;
   /** Points from the outermost row to the next one. */
   gapInwards: number;
+}
+
+function holdsChords({ words, text }: Segment, isChordWord: ChordWordTest): boolean {
+  const chordCount = countWhere(words, (word) => isChordWord(word.text));
+  return chordCount >= words.length * MIN_CHORD_WORD_SHARE || /\[[A-H][^\]\s]{0,8}\]/.test(text);
 }
 
 /** Lists the segments in one margin, from the edge inwards, up to the first chord. */
@@ -49,9 +57,7 @@ function listMarginSegments(
   const firstGapIndex = depths.findIndex((depth, index) => (depths[index + 1] ?? Infinity) - depth >= minGap);
   const isInOutermostRow = (depth: number) => depth - (depths[0] ?? 0) < bodyFontSize / 2;
   const gapInwards = (depths.find((depth) => !isInOutermostRow(depth)) ?? Infinity) - (depths[0] ?? 0);
-  const isChordSegment = ({ words }: Segment) =>
-    words.every(({ text }) => isChordWord(text)) || words.some(({ text }) => text.startsWith('[') && isChordWord(text));
-  const chordDepth = depths[segments.findIndex(isChordSegment)] ?? Infinity;
+  const chordDepth = depths[segments.findIndex((segment) => holdsChords(segment, isChordWord))] ?? Infinity;
   // Nearer to the edge than a chord lie its lyric in a footer, and its superscript in a header.
   const songDepth = chordDepth - (isFooter ? minGap : bodyFontSize * MAX_SCRIPT_OFFSET_EM);
   return segments.flatMap((segment, index) => {
@@ -72,20 +78,13 @@ function isPageStamp(
   return isOutermost && (PRINT_STAMP_PATTERN.test(text) || text === `${pageIndex + 1}/${pageCount}`);
 }
 
-/** Small print at the foot of a page is a footer. So is a lone last row, if the page `hasFooterRow`. */
-function isFooterNote(
-  segment: MarginSegment,
-  { height }: WordPage,
-  bodyFontSize: number,
-  hasFooterRow: boolean,
-): boolean {
-  const { text, fontSize, y, isFooter, isOutermost, isSetApart, gapInwards } = segment;
-  if (!isFooter || !isSetApart || y < height * (1 - FOOTER_HEIGHT_SHARE) || isSongContent(text)) return false;
-
-  return (
-    fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO ||
-    (hasFooterRow && isOutermost && gapInwards >= MIN_LONE_FOOTER_GAP_EM * fontSize)
-  );
+/** Small print at the foot of a page is a footer. So is a lone row beside a page number or away from the left margin. */
+function isFooterNote(segment: MarginSegment, page: WordPage, bodyFontSize: number, isBesideStamp: boolean): boolean {
+  const { text, left, fontSize, y, isFooter, isOutermost, isSetApart, gapInwards } = segment;
+  if (!isFooter || !isSetApart || y < page.height * (1 - FOOTER_HEIGHT_SHARE) || isSongContent(text)) return false;
+  const isAlone = isOutermost && gapInwards >= MIN_LONE_FOOTER_GAP_EM * fontSize;
+  const isOffset = left > page.width * MIN_OFFSET_FOOTER_X_SHARE;
+  return fontSize < bodyFontSize * SMALL_PRINT_MAX_SIZE_RATIO || (isAlone && (isBesideStamp || isOffset));
 }
 
 function isSongContent(text: string): boolean {
@@ -114,10 +113,13 @@ export function removeFurniture(pages: WordPage[], bodyFontSize: number, isChord
   );
   const stamps = segments.filter((segment) => isPageStamp(segment, pages.length));
   const stampedFooterPages = new Set(stamps.filter(({ isFooter }) => isFooter).map(({ pageIndex }) => pageIndex));
-  // Only a page number or a single page shows that a row in the size of the lyrics is a footer.
-  const hasFooterRow = (pageIndex: number) => pages.length === 1 || stampedFooterPages.has(pageIndex);
   const footerNotes = segments.filter((segment) =>
-    isFooterNote(segment, pages[segment.pageIndex] as WordPage, bodyFontSize, hasFooterRow(segment.pageIndex)),
+    isFooterNote(
+      segment,
+      pages[segment.pageIndex] as WordPage,
+      bodyFontSize,
+      stampedFooterPages.has(segment.pageIndex),
+    ),
   );
   const furniture = [...stamps, ...footerNotes, ...findRunningSegments(segments, pages.length, bodyFontSize)];
   const removedWords = new Set(furniture.flatMap(({ words }) => words));

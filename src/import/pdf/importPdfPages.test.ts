@@ -55,6 +55,10 @@ describe('page furniture', () => {
     expect(await importLines([...layOutChords(VERSE), { text, x: 280, y: 810 }])).toEqual(VERSE);
   });
 
+  test.each(['Outro: G C G', 'Carry us home'])('the last row "%s" stays after a wide gap', async (text) => {
+    expect(await importLines([...layOutChords(VERSE), { text, x: 50, y: 790 }])).toHaveLength(VERSE.length + 2);
+  });
+
   test('a running footer is dropped', async () => {
     const footer = { text: 'Songs of the Coast', x: 50, y: 810 };
     const pages = [VERSE, CHORUS].map((lines) => ({ runs: [...layOutChords(lines), footer] }));

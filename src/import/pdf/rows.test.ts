@@ -36,6 +36,11 @@ test('a superscript that is drawn after the whole row belongs to its chord', asy
   expect(await importLines([root, LYRIC_RUN, suffix])).toEqual(['[E7]Lift the lantern']);
 });
 
+test('a superscript that is set slightly apart belongs to its chord', async () => {
+  const [root, suffix] = layOutParts([{ text: 'E' }, { text: '7', size: 8, rise: 4.5 }]);
+  expect(await importLines([root, { ...suffix, x: suffix.x + 2.5 }, LYRIC_RUN])).toEqual(['[E7]Lift the lantern']);
+});
+
 test('a suffix in another font belongs to its chord', async () => {
   const chord = layOutParts([
     { text: 'F', font: 'bold' },

@@ -1,15 +1,12 @@
-import { MAX_GAP_SPACE_COUNT, type CharacterBox, type Row } from '../lines/row';
-import { countWhere, findMaximum, getQuantile } from '../lines/statistics';
+import type { Row } from '../lines/row';
+import { findMaximum } from '../lines/statistics';
+import { joinWords } from './joinWords';
 import { PICTOGRAM_TEXT } from './normalizeGlyphs';
-import { groupByBaseline, MAX_SCRIPT_OFFSET_EM, MIN_SPACE_WIDTH_EM, type Word } from './words';
+import { groupByBaseline, MAX_SCRIPT_OFFSET_EM, type Word } from './words';
 
 const MAX_SCRIPT_OVERLAP_EM = 0.25;
 const MAX_SCRIPT_GAP_EM = 0.4;
 const MAX_DETACHED_OFFSET_EM = 0.3;
-const MIN_LETTER_SPACED_LENGTH = 4;
-const MAX_LETTER_SPACING_EM = 0.5;
-
-const MIN_CHARACTER_WIDTH_EM = 0.3;
 
 interface Baseline {
   words: Word[];
@@ -58,69 +55,6 @@ function mergeScriptBaselines(baselines: Baseline[]): Baseline[] {
   return merged;
 }
 
-/** The smallest gap that is a space. In a letter-spaced heading it exceeds the gaps between the letters. */
-function getMinSpaceWidth({ words, fontSize }: Baseline): number {
-  const letters = words.filter(({ glyphs }) => glyphs.length === 1);
-  const isHeading =
-    letters.length >= Math.max(MIN_LETTER_SPACED_LENGTH, words.length * 0.8) &&
-    countWhere(letters, ({ text }) => /[^\P{L}A-Ha-h]/u.test(text)) > 1;
-  const letterSpacing = isHeading
-    ? (getQuantile(
-        words.slice(1).map((word, index) => word.left - (words[index] as Word).right),
-        0.5,
-      ) ?? 0)
-    : 0;
-  return Math.max(
-    fontSize * MIN_SPACE_WIDTH_EM,
-    letterSpacing < fontSize * MAX_LETTER_SPACING_EM ? letterSpacing * 1.5 : 0,
-  );
-}
-
-/** Writes a gap as the number of average characters that fit in it, so that tablature and grids keep their shape. */
-function createRow(baseline: Baseline): Row {
-  const { words, fontSize } = baseline;
-  const glyphCount = words.reduce((count, word) => count + word.glyphs.length, 0);
-  const inkWidth = words.reduce((width, word) => width + word.right - word.left, 0);
-  const characterWidth = Math.max(inkWidth / glyphCount, fontSize * MIN_CHARACTER_WIDTH_EM);
-  const minSpaceWidth = getMinSpaceWidth(baseline);
-  const boxes: CharacterBox[] = [];
-  let text = '';
-  let right = Infinity;
-  for (const word of words) {
-    const gap = word.left - right;
-    const previousBox = boxes.at(-1);
-    if (
-      previousBox &&
-      gap >= (word.followsSpace ? minSpaceWidth / 2 : minSpaceWidth * Math.min(1, word.fontSize / fontSize))
-    ) {
-      const spaceCount = Math.min(MAX_GAP_SPACE_COUNT, Math.max(1, Math.round(gap / characterWidth)));
-      const { font, color } = previousBox;
-      const width = gap / spaceCount;
-      for (let index = 0; index < spaceCount; index++) {
-        boxes.push({
-          x: right + index * width,
-          width,
-          fontSize: previousBox.fontSize,
-          font,
-          color,
-          isGap: !word.followsSpace,
-        });
-      }
-      text += ' '.repeat(spaceCount);
-    }
-    for (const glyph of word.glyphs) {
-      const { length } = glyph.text;
-      if (length === 1) boxes.push(glyph);
-      else
-        for (let index = 0; index < length; index++)
-          boxes.push({ ...glyph, x: glyph.x + (index * glyph.width) / length, width: glyph.width / length });
-    }
-    text += word.text;
-    right = previousBox ? Math.max(right, word.right) : word.right;
-  }
-  return { text, boxes };
-}
-
 /** Turns the words of one column into rows, from the top. Text could have run up to `minColumnRight` unwrapped. */
 export function createRows(words: Word[], minColumnRight = 0): Row[] {
   const textWords = words.filter(
@@ -132,7 +66,7 @@ export function createRows(words: Word[], minColumnRight = 0): Row[] {
   return baselines.map((baseline, index) => {
     const previous = baselines[index - 1];
     const gapAbove = previous && baseline.y - previous.y;
-    const { text, boxes } = createRow(baseline);
+    const { text, boxes } = joinWords(baseline.words, baseline.fontSize);
     return { text, boxes, gapAbove, freeWidth: columnRight - getRight(baseline.words) };
   });
 }

@@ -2,7 +2,7 @@ import { parseMetadataRow } from '../lines/metadata';
 import { getRowStyle, type Row } from '../lines/row';
 import { parseLabelPrefix, parseSectionLabel } from '../lines/sectionLabel';
 import { countWhere, findMaximum, getQuantile, groupBy } from '../lines/statistics';
-import type { ChordWordTest } from './chordWords';
+import { BRACKETED_CHORD_PATTERN, type ChordWordTest } from './chordWords';
 
 export interface DocumentRow {
   row: Row;
@@ -22,7 +22,6 @@ const MAX_HEADING_ROW_INDEX = 3;
 export const MAX_HEADER_ROW_COUNT = 5;
 /** Bar lines and beat marks are no words. */
 const WORD_PATTERN = /[^\s|/*.-]\S*/g;
-const BRACKETED_CHORD_PATTERN = /[[(][A-H][#b]?(?:m|\d|sus|\/|[\])])/;
 
 function hasRaisedChord({ text, boxes = [] }: Row, fontSize: number): boolean {
   return boxes.some(
