@@ -8,8 +8,8 @@ const CHORD_START_PATTERN = /^[[(|]?(?:[A-H]|Re|RE|Mi|MI|Sol|SOL|La|LA|Si|SI)/;
 /** Whether a word may be a chord. Page layout is analyzed before a song's notation is known. */
 export type ChordWordTest = (text: string) => boolean;
 
-const isChordName = memoize((text) => isChordInAnyNotation(text.replace(/^[[|]|[\]|].*$/g, '')));
-
+/** The test memoizes, since a document repeats few chords. */
 export function createChordWordTest(): ChordWordTest {
+  const isChordName = memoize((text) => isChordInAnyNotation(text.replace(/^[[|]|[\]|].*$/g, '')));
   return (text) => CHORD_START_PATTERN.test(text) && isChordName(text);
 }
