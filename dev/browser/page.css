@@ -27,3 +27,9 @@ html {
 [data-testid='swipeable-row'] {
   touch-action: pan-y !important;
 }
+
+/* The browser must leave a sideways drag on a sheet to the swipe between songs. A scroll view starts its own chain. */
+[data-testid='sheet'],
+[data-testid='sheet'] > * > * {
+  touch-action: pan-y !important;
+}

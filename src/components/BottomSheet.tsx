@@ -71,7 +71,7 @@ function SheetPanel({ title, action, children, onClose, hasRows = false }: Botto
                   <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                     {title}
                   </Text>
-                  {action}
+                  <View style={styles.action}>{action}</View>
                 </View>
               </View>
             </GestureDetector>
@@ -102,5 +102,6 @@ const useStyles = createStyles((colors) => ({
   handle: { alignSelf: 'center', width: 36, height: 5, borderRadius: RADII.pill, backgroundColor: colors.border },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
   title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SCREEN_MARGIN },
+  action: { marginLeft: 'auto' },
   content: { gap: 16, paddingHorizontal: SCREEN_MARGIN },
 }));

@@ -8,9 +8,9 @@ function format(fields, displayOptions = {}) {
 }
 
 test('a song has its fields as directives and its sections as environments', () => {
-  const fields = { artist: 'Ann Lee', originalCapo: 2, tempo: 80, timeSignature: '3/4', copyright: '© 2026' };
+  const fields = { artist: 'Anonymous', originalCapo: 2, tempo: 80, timeSignature: '3/4', copyright: '© 2026' };
   expect(format({ ...fields, sheet: '# Verse 1\nA[G]bide with [C]me\n\n# Chorus\n[D]Sing' })).toBe(`{title: Lantern}
-{artist: Ann Lee}
+{artist: Anonymous}
 {key: G}
 {capo: 2}
 {tempo: 80}

@@ -6,8 +6,8 @@ function format(fields, options = {}) {
 }
 
 test('a song has its header, its chords over the lyrics and its copyright', () => {
-  expect(format({ artist: 'Ann Lee', copyright: '© 2026', sheet: '# Verse\nA[G]bide with [C]me' })).toBe(`Lantern
-Ann Lee
+  expect(format({ artist: 'Anonymous', copyright: '© 2026', sheet: '# Verse\nA[G]bide with [C]me' })).toBe(`Lantern
+Anonymous
 Key: G
 
 [Verse]

@@ -152,7 +152,7 @@ describe('display', () => {
 
   test('the copyright stands at the foot', async () => {
     await openSong(MIXED_SONG);
-    expect(screen.getByText('© 2024 Night Ferry Music')).toBeOnTheScreen();
+    expect(screen.getByText('© 2024 Example Music')).toBeOnTheScreen();
   });
 });
 
@@ -191,7 +191,7 @@ describe('sharing', () => {
   test('a PDF keeps the copyright', async () => {
     const app = await openSong(MIXED_SONG);
     await shareAs('PDF');
-    expect(await readSharedFile(app)).toContain('2024 Night Ferry Music');
+    expect(await readSharedFile(app)).toContain('2024 Example Music');
   });
 
   test('Print opens the print dialog', async () => {

@@ -83,3 +83,20 @@ test('autoscroll', async ({ page }) => {
   await tapControl(page, 'Scroll');
   await captureScene(page, 'lead-sheet-autoscroll');
 });
+
+test('adding a song to a setlist', async ({ page }) => {
+  await openApp(page, { path: SONG_PATH, songs: SET_SONGS, setlists: [SUNDAY_SET, { id: 'gig', name: 'Friday gig' }] });
+  await tapControl(page, 'More');
+  await tapControl(page, 'Add to a setlist');
+  await captureScene(page, 'lead-sheet-add-to-setlist');
+});
+
+test('lyrics only without lyrics', async ({ page }) => {
+  await openSong(page, { ...AMAZING_GRACE, sheet: '[G] [C] [D]' }, { settings: { isLyricsOnly: true } });
+  await captureScene(page, 'lead-sheet-no-lyrics');
+});
+
+test('playing an empty set', async ({ page }) => {
+  await openApp(page, { path: '/setlist/gig/play', setlists: [{ id: 'gig', name: 'Friday gig' }] });
+  await captureScene(page, 'set-empty');
+});

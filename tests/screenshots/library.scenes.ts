@@ -46,3 +46,8 @@ test('large library', async ({ page }) => {
   await tapControl(page, 'Create');
   await captureScene(page, 'setlist-name-missing');
 });
+
+test('a library that does not load', async ({ page }) => {
+  await openApp(page, { sql: 'ALTER TABLE songs RENAME TO damaged' });
+  await captureScene(page, 'library-load-error');
+});

@@ -20,9 +20,21 @@ function scaleTexts(fontScale) {
   return () => scaledTexts.forEach(({ element, inlineStyle }) => (element.style.cssText = inlineStyle));
 }
 
+/** Runs in the page. Makes `useWindowDimensions` report `fontScale`, and resolves once the app has rendered it. */
+async function reportFontScale(fontScale) {
+  const subscription = globalThis.devDimensions.addEventListener('change', ({ window }) =>
+    Object.assign(window, { fontScale }),
+  );
+  visualViewport.dispatchEvent(new Event('resize'));
+  subscription.remove();
+  await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 /** Runs `capture` while the texts on screen have the size that the system setting `fontScale` would give them. */
 export async function withSystemFontScale(page, fontScale, capture) {
+  await page.evaluate(reportFontScale, fontScale);
   const restoreTexts = await page.evaluateHandle(scaleTexts, fontScale);
   await capture();
   await restoreTexts.evaluate((restore) => restore());
+  await page.evaluate(reportFontScale, 1);
 }

@@ -9,15 +9,15 @@ describe('fields', () => {
   test.each([
     ['{t:Lantern Song}', { title: 'Lantern Song' }],
     ['{TITLE Lantern Song}', { title: 'Lantern Song' }],
-    ['{artist: Ann}\n{artist: Bo}', { artist: 'Ann, Bo' }],
-    ['{st: Ann Lee}', { artist: 'Ann Lee' }],
-    ['{composer: Ann Lee}', { artist: 'Ann Lee' }],
-    ['{meta: artist Ann Lee}', { artist: 'Ann Lee' }],
+    ['{artist: Watts}\n{artist: Mason}', { artist: 'Watts, Mason' }],
+    ['{st: Anonymous}', { artist: 'Anonymous' }],
+    ['{composer: Anonymous}', { artist: 'Anonymous' }],
+    ['{meta: artist Anonymous}', { artist: 'Anonymous' }],
     ['{capo: 2}{tempo: 80}{time: 6/8}', { originalCapo: 2, tempo: 80, timeSignature: '6/8' }],
-    ['{copyright: 2026 Ann Lee}', { copyright: '2026 Ann Lee' }],
+    ['{copyright: 2026 Example Music}', { copyright: '2026 Example Music' }],
     ['{c: Capo 3}', { originalCapo: 3 }],
     ['{key: Bb}\n{capo: 3}', { originalKey: 'G' }],
-    ['Lantern Song\nAnn Lee\n\n{soc}', { title: 'Lantern Song', artist: 'Ann Lee' }],
+    ['Lantern Song\nAnonymous\n\n{soc}', { title: 'Lantern Song', artist: 'Anonymous' }],
     ['{key: G}', { title: 'lantern' }],
   ])('%j gives %j', (header, expected) => {
     expect(parseSong(`${header}\n[G]Lift the [C]lamp and [D]sing [G]now`)).toMatchObject(expected);

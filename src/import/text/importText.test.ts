@@ -3,7 +3,7 @@ import { describeLines } from '../../../tests/support/describeLines';
 import { MAX_TEXT_BYTE_COUNT } from '../importResult';
 import { importText, importTextFile } from './importText';
 
-const CHART = 'Lantern Song\nAnn Lee\n\n[Verse 1]\nG       C\nCafé of light\n';
+const CHART = 'Lantern Song\nAnonymous\n\n[Verse 1]\nG       C\nCafé of light\n';
 const importSong = (text) => importText(text, 'lantern.txt').songs[0].content;
 const importBody = (text) => describeLines(importSong(`Lantern Song\n\n${text}`).lines);
 
@@ -11,7 +11,7 @@ test('chords over lyrics import with their title and artist', () => {
   const { title, artist, lines } = importSong(CHART);
   expect([title, artist, ...describeLines(lines)]).toEqual([
     'Lantern Song',
-    'Ann Lee',
+    'Anonymous',
     'section: Verse 1',
     '[G]Café of [C]light',
   ]);
@@ -49,12 +49,12 @@ test('a lyric above the first bracketed chord is not the title', () => {
 });
 
 describe('OnSong', () => {
-  const ONSONG_CHART = 'Lantern Song\nAnn Lee\nKey: [G]\nTempo: 80\nFlow: V1 C\n\nVerse 1:\n&red:[G]Lift the [C]lamp';
+  const ONSONG_CHART = 'Lantern Song\nAnonymous\nKey: [G]\nTempo: 80\nFlow: V1 C\n\nVerse 1:\n&red:[G]Lift the [C]lamp';
 
   test('the header gives the fields', () => {
     expect(importSong(ONSONG_CHART)).toMatchObject({
       title: 'Lantern Song',
-      artist: 'Ann Lee',
+      artist: 'Anonymous',
       originalKey: 'G',
       tempo: 80,
     });

@@ -4,6 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { RADII } from '../../theme/metrics';
 import { createStyles } from '../../theme/useTheme';
 
@@ -21,6 +22,7 @@ interface TermRowProps {
 /** A fact of music theory that explains itself on request. */
 export function TermRow({ term, value, label, explanation, children }: TermRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isExplained, setIsExplained] = useState(false);
 
   function toggleExplanation() {
@@ -36,7 +38,7 @@ export function TermRow({ term, value, label, explanation, children }: TermRowPr
           accessibilityHint="Explains this term"
           aria-expanded={isExplained}
           onPress={toggleExplanation}
-          style={styles.fact}
+          style={[styles.fact, isLargeText && styles.fullWidthFact]}
         >
           <View style={styles.term}>
             <Text variant="caption" color="textMuted" style={styles.termText}>
@@ -62,6 +64,7 @@ const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
   // The value wraps beside the controls; they move below it only if less than the basis is left.
   fact: { flexGrow: 1, flexBasis: 84, justifyContent: 'center', paddingLeft: 4 },
+  fullWidthFact: { flexBasis: '100%' },
   controls: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', gap: 4 },
   term: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   termText: { flexShrink: 1 },

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COMPACT_FONT_SCALE, Text } from '../../components/Text';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
 import { TextInput, type TextInputProps } from '../../components/TextInput';
+import { useIsLargeText } from '../../components/useIsLargeText';
 
 const LABEL_WIDTH = 72;
 
 /** A labeled row of the song's form. Large text puts the label above the value. */
 export function FieldRow({ label, children }: { label: string; children: ReactNode }) {
-  const isStacked = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View style={isStacked ? styles.stackedRow : styles.row}>
       <Text aria-hidden variant="caption" color="textMuted" style={[styles.label, !isStacked && styles.sideLabel]}>

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Stepper } from '../../components/Stepper';
+import { FontSizeStepper } from '../../components/sheet/FontSizeStepper';
 import { Text } from '../../components/Text';
 import { useSettings, useUpdateSettings } from '../../hooks/settings';
-import { clampFontSize, MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../song/song';
 import { SheetPreview } from './SheetPreview';
 
 export function FontSizeRow() {
@@ -12,17 +11,10 @@ export function FontSizeRow() {
     <View style={styles.row}>
       <View style={styles.heading}>
         <Text style={styles.title}>Default font size</Text>
-        <Stepper
-          decreaseLabel="Smaller text"
-          increaseLabel="Larger text"
-          canDecrease={defaultFontSize > MIN_FONT_SIZE}
-          canIncrease={defaultFontSize < MAX_FONT_SIZE}
-          onStep={(step) =>
-            updateSettings((current) => ({ defaultFontSize: clampFontSize(current.defaultFontSize + step) }))
-          }
-        >
-          <Text variant="label" aria-live="polite">{`${defaultFontSize} pt`}</Text>
-        </Stepper>
+        <FontSizeStepper
+          fontSize={defaultFontSize}
+          onChange={(update) => updateSettings((current) => ({ defaultFontSize: update(current.defaultFontSize) }))}
+        />
       </View>
       <SheetPreview />
     </View>

@@ -9,6 +9,8 @@ import { RADII } from '../../theme/metrics';
 import { TEXT_STYLES } from '../../theme/typography';
 import { ThemeContext, usePreferredTheme, type Theme } from '../../theme/useTheme';
 
+const MAX_TOAST_WIDTH = 480;
+
 function createNavigationTheme({ scheme, colors }: Theme) {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const { background, surface, border, text, accent } = colors;
@@ -33,6 +35,7 @@ export function AppNavigator() {
         <pdfGlyphExtractor.Host />
         <Toaster
           theme={scheme}
+          positionerStyle={{ alignSelf: 'center', maxWidth: MAX_TOAST_WIDTH }}
           toastOptions={{
             style: {
               borderRadius: RADII.card,

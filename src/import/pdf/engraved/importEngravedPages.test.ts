@@ -134,11 +134,11 @@ describe('labels', () => {
 describe('songs', () => {
   test('the header and footer give the fields', () => {
     const texts = [
-      createGlyphs('Music by Ann Lee', 470, 70),
+      createGlyphs('Music by Anonymous', 470, 70),
       createGlyphs('= 84', 70, 110),
-      createGlyphs('© 2026 Ann Lee', 250, 810),
+      createGlyphs('© 2026 Example Music', 250, 810),
     ];
-    const expected = { title: 'Lantern Song', artist: 'Ann Lee', tempo: 84, copyright: '© 2026 Ann Lee' };
+    const expected = { title: 'Lantern Song', artist: 'Anonymous', tempo: 84, copyright: '© 2026 Example Music' };
     expect(importSongs([TITLE, SYSTEM, ...texts])[0]).toMatchObject(expected);
   });
 

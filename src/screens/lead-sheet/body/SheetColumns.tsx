@@ -4,7 +4,6 @@ import { createStyles } from '../../../theme/useTheme';
 import { COLUMN_GAP } from './arrangeSheet';
 import type { Block } from './blocks';
 import { SheetBlock, type BlockOptions } from './SheetBlock';
-import { SCROLL_VIEW_STYLE } from './SheetGestures';
 
 interface SheetColumnsProps {
   blocks: Block[];
@@ -18,12 +17,7 @@ export function SheetColumns({ blocks, columnBreak, options, footer }: SheetColu
   const styles = useStyles();
   const renderBlock = (block: Block) => <SheetBlock key={block.key} block={block} options={options} />;
   return (
-    <ScrollView
-      testID="sheet-columns"
-      alwaysBounceVertical={false}
-      style={SCROLL_VIEW_STYLE}
-      contentContainerStyle={styles.columns}
-    >
+    <ScrollView testID="sheet-columns" alwaysBounceVertical={false} contentContainerStyle={styles.columns}>
       <View>{blocks.slice(0, columnBreak).map(renderBlock)}</View>
       <View style={styles.divider} />
       <View>

@@ -12,9 +12,6 @@ import { useSongSwipe } from './useSongSwipe';
 export const PREVIOUS_PAGE_HEIGHT_RATIO = 1 / 3;
 const MAX_TAP_DISTANCE_PT = 12;
 
-/** For a scroll view inside SheetGestures. The detector's own `touchAction` does not reach into one. */
-export const SCROLL_VIEW_STYLE = { flex: 1, touchAction: 'pan-y' };
-
 interface SheetGesturesProps {
   fontSize: number;
   isStageMode: boolean;
@@ -62,7 +59,7 @@ export function SheetGestures(props: SheetGesturesProps) {
   const gesture = useCompetingGestures(pinch, swipe, tap);
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         testID="sheet"
         collapsable={false}

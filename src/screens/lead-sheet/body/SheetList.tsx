@@ -1,9 +1,9 @@
 import { AnimatedLegendList } from '@legendapp/list/reanimated';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getSheetMetrics } from '../../../components/sheet/sheetMetrics';
 import type { Block } from './blocks';
 import { SheetBlock, type BlockOptions } from './SheetBlock';
-import { SCROLL_VIEW_STYLE } from './SheetGestures';
 import type { SheetScroll } from './useSheetScroll';
 
 interface SheetListProps {
@@ -44,7 +44,9 @@ export function SheetList({ blocks, options, footer, scroll, isScrollEnabled }: 
       scrollEnabled={isScrollEnabled}
       onScrollBeginDrag={() => isDragging.set(true)}
       onScrollEndDrag={() => isDragging.set(false)}
-      style={SCROLL_VIEW_STYLE}
+      style={styles.list}
     />
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1 } });
