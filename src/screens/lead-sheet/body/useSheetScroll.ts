@@ -5,6 +5,9 @@ import { useAnimatedRef, useReducedMotion, useSharedValue } from 'react-native-r
 import type { PageDirection } from '../../../services/Services';
 import { findPageOffset } from './findPageOffset';
 
+/** The list can report the end of an animated scroll while it is still under way. */
+const MIN_JUMP_DURATION_MS = 600;
+
 export type SheetScroll = ReturnType<typeof useSheetScroll>;
 
 /** The scroll state of a SheetList, and the commands that move it. They do nothing while no list is mounted. */
@@ -23,8 +26,11 @@ export function useSheetScroll() {
   async function jumpTo(target: { offset: number } | { index: number; offset?: undefined }) {
     jumpRef.current = target;
     isJumping.set(true);
-    if ('index' in target) await listRef.current?.scrollToIndex({ index: target.index, animated });
-    else await listRef.current?.scrollToOffset({ offset: target.offset, animated });
+    const scrolling =
+      'index' in target
+        ? listRef.current?.scrollToIndex({ index: target.index, animated })
+        : listRef.current?.scrollToOffset({ offset: target.offset, animated });
+    await Promise.all([scrolling, new Promise((resolve) => setTimeout(resolve, MIN_JUMP_DURATION_MS))]);
     if (jumpRef.current !== target) return;
     jumpRef.current = null;
     isJumping.set(false);
