@@ -88,6 +88,7 @@ describe('chord symbols', () => {
     ['Opus', sign('#', { name: 'OpusStd' }), 'A#'],
     ['symbol-encoded', sign('\uf062', { name: 'Maestro' }), 'Ab'],
     ['Emmentaler flat', sign('\x01', { name: 'Emmentaler-20', widthEm: 0.2 }), 'Ab'],
+    ['Emmentaler eighth-note flag', sign('\x01', { name: 'Emmentaler-20', widthEm: 0.207 }), 'A'],
     ['Emmentaler sharp', sign('\x01', { name: 'Emmentaler-20', widthEm: 0.275 }), 'A#'],
     ['drawn', sign('♯', { name: DRAWN_FONT.name }), 'A#'],
     ['MuseJazz', sign('\ue197', { name: 'MuseJazzText' }), 'A7'],

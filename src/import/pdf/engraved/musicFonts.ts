@@ -45,7 +45,8 @@ const EMMENTALER_ACCIDENTALS = [
   { text: '♭', widthEm: 0.2 },
   { text: '♯', widthEm: 0.275 },
 ];
-const EMMENTALER_WIDTH_TOLERANCE_EM = 0.012;
+/** The flag of an eighth note is 0.207 em wide, and must not pass for a flat. */
+const EMMENTALER_WIDTH_TOLERANCE_EM = 0.004;
 
 export function isNotationFontName(name: string): boolean {
   return NOTATION_FONT_PATTERN.test(name);
