@@ -27,6 +27,7 @@ export function createBrowserShareSheet(fileStorage: MemoryFileStorage): ShareSh
       const { name } = await fileStorage.getFileInfo(uri);
       const href = createObjectUrl(await fileStorage.readBytes(uri), mimeType);
       Object.assign(document.createElement('a'), { href, download: name }).click();
+      return 'shared';
     },
   };
 }

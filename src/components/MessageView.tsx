@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../theme/metrics';
 import { createStyles } from '../theme/useTheme';
+import { useAnnouncement } from './announcements';
 import { Icon } from './Icon';
 import { KeyRing } from './KeyRing';
 import { Text } from './Text';
@@ -22,6 +23,7 @@ interface MessageViewProps {
 export function MessageView({ icon, tone = 'neutral', title, message, children }: MessageViewProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  useAnnouncement(title, true);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

@@ -21,7 +21,7 @@ export function ModalLayer({ children, onClose, hasTextInput = false }: ModalLay
   }, [hasTextInput]);
   return (
     <Overlay onClose={onClose}>
-      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
         <Animated.View
           entering={FadeIn.duration(MODAL_ANIMATION_MS)}
           exiting={FadeOut.duration(MODAL_ANIMATION_MS)}

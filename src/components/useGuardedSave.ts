@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showSaveError } from './showSaveError';
+import { showSaveError } from '../hooks/toasts';
 
 /** Runs the save that ends a screen at most once, however often its button is tapped, and reports a failure. */
 export function useGuardedSave<Result>(failureTitle: string, onSaved: (result: Result) => void) {

@@ -36,10 +36,15 @@ export async function copyToTemporaryFile(file: File): Promise<File> {
   }
 }
 
+/** On iOS, /var is a link to /private/var, and "Open with" uses the longer form. */
+function getCanonicalUri({ uri }: File | Directory): string {
+  return uri.replace('file:///private/', 'file:///');
+}
+
 function isInside(file: File, directory: Directory): boolean {
   // The URI may come from another app, and the file system decodes an escaped "../".
   const segments = decodeURIComponent(file.uri).split('/');
-  return !segments.includes('..') && file.uri.startsWith(directory.uri.replace(/\/?$/, '/'));
+  return !segments.includes('..') && getCanonicalUri(file).startsWith(getCanonicalUri(directory).replace(/\/?$/, '/'));
 }
 
 /** Deletes `file` only if it is a temporary file, an output file or the copy that iOS makes for "Open with". */

@@ -129,6 +129,12 @@ test.each(['document/Inbox/a.pdf', 'cache/temporary/1/a.pdf', 'cache/backups/a.j
   },
 );
 
+test('discarding deletes an inbox file that iOS names through /private', async () => {
+  const file = createFile('file:///private/mock/document/Inbox/a.pdf');
+  await fileStorage.discardFile(file.uri);
+  expect(file.exists).toBe(false);
+});
+
 test.each([
   CONTENT_URI,
   'file:///mock/document/SQLite/library.db',

@@ -1,10 +1,15 @@
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import type { ShareSheet } from '../services/files';
 
 export const shareSheet: ShareSheet = {
-  // On iOS, expo-sharing appends the extension of a given type, which would turn "Song.cho" into "Song.cho.txt".
-  // It also anchors the iPad's popover itself.
-  shareFile: (uri, { mimeType, dialogTitle }) =>
-    shareAsync(uri, Platform.OS === 'ios' ? { dialogTitle } : { dialogTitle, mimeType }),
+  async shareFile(uri, { mimeType, dialogTitle }) {
+    // React Native's Share reports a cancel, which expo-sharing does not, but it takes a file only on iOS.
+    if (Platform.OS === 'ios') {
+      const { action } = await Share.share({ url: uri });
+      return action === Share.dismissedAction ? 'cancelled' : 'shared';
+    }
+    await shareAsync(uri, { dialogTitle, mimeType });
+    return 'unknown';
+  },
 };

@@ -1,9 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import { invalidateQueries } from './queryClient';
-
-/** Repeated failures share one toast. */
-const FAILURE_TOAST_ID = 'optimisticUpdateFailure';
+import { showSaveError } from './toasts';
 
 /** A value, or a function of the current state. A function sees every earlier update, so fast taps lose no step. */
 export type Update<State, Value> = Value | ((state: State) => Value);
@@ -28,11 +25,7 @@ export function applyOptimisticUpdate(queryClient: QueryClient, update: Optimist
   save().then(
     () => invalidateQueries(queryClient, affectedQueryKeys),
     (error: unknown) => {
-      console.warn(`Saving the query ${JSON.stringify(queryKey)} failed`, error);
-      toast.error("Couldn't save that change", {
-        id: FAILURE_TOAST_ID,
-        description: 'Check that your phone has free space, then try again.',
-      });
+      showSaveError("Couldn't save that change", error);
       return invalidateQueries(queryClient, [queryKey]);
     },
   );

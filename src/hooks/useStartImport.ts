@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useRef } from 'react';
-import { toast } from 'sonner-native';
 import type { FileInfo } from '../services/files';
 import { useServices } from '../services/ServicesContext';
 import { useHandedOverValue, type Handover } from './handover';
+import { showError } from './toasts';
 
 /** `pdf` refuses anything else. `any` tells a PDF from text by the file's content. */
 export type AcceptedType = 'pdf' | 'any';
@@ -32,8 +32,7 @@ export function useStartImport() {
       pickedFiles.set(pickId, { files, acceptedType });
       router.push({ pathname: '/import', params: { pickId } });
     } catch (error) {
-      console.warn('filePicker.pickFiles failed', error);
-      toast.error('The file could not be opened', { description: 'Save it to this phone first, then try again.' });
+      showError('The file could not be opened', 'Save it to this phone first, then try again.', error);
     } finally {
       isPickingRef.current = false;
     }

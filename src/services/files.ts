@@ -43,8 +43,11 @@ export interface FileStorage {
 }
 
 export interface ShareSheet {
-  /** Resolves when the system share sheet closes. */
-  shareFile(uri: string, options: { mimeType: string; dialogTitle: string }): Promise<void>;
+  /** Resolves when the system share sheet closes. Android does not report whether the user cancelled. */
+  shareFile(
+    uri: string,
+    options: { mimeType: string; dialogTitle: string },
+  ): Promise<'shared' | 'cancelled' | 'unknown'>;
 }
 
 export interface Printer {

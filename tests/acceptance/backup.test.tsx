@@ -91,6 +91,24 @@ test('the time of the last backup survives a restart', async () => {
   expect(screen.getByText(/^Last backup: Today/)).toBeOnTheScreen();
 });
 
+test('a cancelled share sheet records no backup', async () => {
+  const { services } = await renderBackupScreen();
+  services.shareSheet.shareFile.mockResolvedValue('cancelled');
+  await pressControl('Create backup');
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Yes, I saved it', /^Last backup: Today/],
+  ['Not yet', 'No backup yet'],
+])('after a share sheet with an unknown outcome, "%s" shows %s', async (answer, expected) => {
+  const { services } = await renderBackupScreen();
+  services.shareSheet.shareFile.mockResolvedValue('unknown');
+  await pressControl('Create backup');
+  await pressControl(answer);
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 test('a full disk shows an error, shares nothing and leaves no file', async () => {
   expectWarning();
   const { services } = await renderBackupScreen();

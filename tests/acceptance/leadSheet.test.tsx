@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createLongSong, MIXED_SONG } from '../fixtures/sheets';
-import { AMAZING_GRACE, BE_THOU_MY_VISION, IT_IS_WELL } from '../fixtures/songs';
+import { AMAZING_GRACE, BE_THOU_MY_VISION, IT_IS_WELL, SCARBOROUGH_FAIR } from '../fixtures/songs';
 import { advanceTime, layOutList, pressAndroidBack, pressControl, renderApp } from '../support/renderApp';
 
 async function openSong(song, options = {}) {
@@ -271,4 +272,10 @@ describe('screen', () => {
     await pressControl('Go to the library');
     expect(app.getPathname()).toBe('/');
   });
+});
+
+test('a screen reader hears the new key after a step', async () => {
+  await renderApp({ initialUrl: `/song/${SCARBOROUGH_FAIR.id}`, songs: [{ ...SCARBOROUGH_FAIR, transposeSteps: 1 }] });
+  await pressControl('Transpose up');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('F sharp minor');
 });

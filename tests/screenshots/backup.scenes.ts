@@ -20,7 +20,10 @@ test('backup of an empty library', async ({ page }) => {
 test('backup', async ({ page }) => {
   await openApp(page, LIBRARY);
   await captureScene(page, 'backup-first');
+  await page.evaluate(() => (devServices.shareSheet.shareFile = async () => 'unknown'));
   await tapControl(page, 'Create backup');
+  await captureScene(page, 'backup-confirm');
+  await tapControl(page, 'Yes, I saved it');
   await page.getByText(/^Last backup/).waitFor();
   await captureScene(page, 'backup-created');
   await page.evaluate(() => {

@@ -21,7 +21,7 @@ export function createTestServices(databasePath) {
     generateId: randomUUID,
     fileStorage,
     filePicker: { pickFiles: jest.fn(async () => []) },
-    shareSheet: { shareFile: jest.fn(async () => {}) },
+    shareSheet: { shareFile: jest.fn(async () => 'shared') },
     printer: {
       printHtml: jest.fn(async () => {}),
       renderPdf: jest.fn(async (html, fileName) => fileStorage.addFile(fileName, Buffer.from(html)).uri),

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, Dimensions, View } from 'react-native';
 import { openNodeDatabase } from '../../dev/node/openNodeDatabase';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { createTestServices } from './createTestServices';
@@ -15,6 +15,8 @@ const cleanups = [];
 const backListeners = [];
 
 beforeEach(() => {
+  // The presets' own window is 750 pt wide, at 200% text size.
+  Dimensions.set({ window: { width: PHONE_LAYOUT.width, height: PHONE_LAYOUT.height, scale: 3, fontScale: 1 } });
   View.prototype.measure.mockReset();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
     backListeners.unshift(listener);

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { toast } from 'sonner-native';
+import { showError } from '../../hooks/toasts';
 import { synthesizeChords } from '../../music/synthesis';
 import type { Voicing } from '../../music/voicing';
 import { useServices } from '../../services/ServicesContext';
@@ -16,9 +16,7 @@ export function usePlayChords() {
         await audioPlayer.playWav(wavBytes);
         return true;
       } catch (error) {
-        toast.error("The sound couldn't be played", {
-          description: error instanceof Error ? error.message : undefined,
-        });
+        showError("The sound couldn't be played", 'Another app may be using the speaker. Try again.', error);
         return false;
       }
     },

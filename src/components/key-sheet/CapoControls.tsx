@@ -6,6 +6,7 @@ import { countChordUses, suggestCapos } from '../../song/capoSuggestions';
 import { getShapeKey, getSoundingKey, setCapo } from '../../song/keySetting';
 import { MAX_CAPO, type KeySetting, type SongContent } from '../../song/song';
 import { createStyles } from '../../theme/useTheme';
+import { useAnnouncement } from '../announcements';
 import { Button } from '../Button';
 import { Stepper } from '../Stepper';
 import { Text } from '../Text';
@@ -30,6 +31,7 @@ export function CapoControls({ song, setting: { transposeSteps, capo }, onChange
   const suggestions = suggestCapos(chordUses, keyedSong);
   const soundingName = formatKeyInNotation(getSoundingKey(keyedSong, accidentals), song.notation);
   const shapeName = formatKeyInNotation(getShapeKey(keyedSong, accidentals), song.notation);
+  useAnnouncement(describeCapo(keyedSong, accidentals));
 
   function moveCapo(step: number) {
     onChange((current) => setCapo(current, Math.min(MAX_CAPO, Math.max(0, current.capo + step))));
@@ -38,7 +40,7 @@ export function CapoControls({ song, setting: { transposeSteps, capo }, onChange
   return (
     <>
       <View style={styles.row}>
-        <View aria-live="polite" style={styles.titles}>
+        <View style={styles.titles}>
           <Text variant="bodyStrong">{`Play ${shapeName} shapes`}</Text>
           <Text variant="caption" color="textMuted">{`Sounds in ${soundingName}`}</Text>
         </View>

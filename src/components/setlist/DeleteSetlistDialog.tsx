@@ -1,7 +1,7 @@
 import { useDeleteSetlist } from '../../hooks/setlists';
+import { showSaveError } from '../../hooks/toasts';
 import type { Setlist } from '../../song/setlist';
 import { Dialog } from '../Dialog';
-import { showSaveError } from '../showSaveError';
 
 interface DeleteSetlistDialogProps {
   setlist: Pick<Setlist, 'id' | 'name'>;

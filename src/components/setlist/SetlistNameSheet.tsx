@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { showSaveError } from '../../hooks/toasts';
 import { MAX_SETLIST_NAME_LENGTH } from '../../song/setlist';
 import { RADII } from '../../theme/metrics';
 import { createStyles } from '../../theme/useTheme';
+import { ErrorText } from '../announcements';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { showSaveError } from '../showSaveError';
-import { Text } from '../Text';
 import { TextInput } from '../TextInput';
 
 interface SetlistNameSheetProps {
@@ -58,11 +58,7 @@ function NameForm({ submitTitle, initialName = '', onSubmit, onClose }: SetlistN
           onSubmitEditing={submitName}
           style={[styles.input, hasError && styles.invalidInput]}
         />
-        {hasError && (
-          <Text role="alert" variant="caption" color="danger">
-            Give the setlist a name.
-          </Text>
-        )}
+        {hasError && <ErrorText>Give the setlist a name.</ErrorText>}
       </View>
       <Button title={submitTitle} isBusy={status === 'saving'} onPress={submitName} />
     </>

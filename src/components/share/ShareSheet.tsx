@@ -12,6 +12,7 @@ import { useServices } from '../../services/ServicesContext';
 import type { SetlistEntry } from '../../song/setlist';
 import { RADII, SCREEN_MARGIN } from '../../theme/metrics';
 import { createStyles, useTheme } from '../../theme/useTheme';
+import { ErrorText } from '../announcements';
 import { BottomSheet } from '../BottomSheet';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
@@ -63,11 +64,11 @@ export function ShareSheet({ title, entries, onClose }: ShareSheetProps) {
         {`${subject} · ${isLyricsOnly ? 'lyrics only, as on screen' : 'key, capo and chords as on screen'}`}
       </Text>
       {sharing.isError && (
-        <Text role="alert" color="danger" style={styles.error}>
+        <ErrorText variant="body" style={styles.error}>
           {sharing.variables === 'print'
             ? "Couldn't start printing. Try again, or share a PDF instead."
             : "Couldn't share the file. Check that your phone has free space, then try again."}
-        </Text>
+        </ErrorText>
       )}
       {ACTIONS.map(({ action, ...row }) => (
         <ListRow

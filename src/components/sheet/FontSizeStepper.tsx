@@ -1,6 +1,6 @@
 import { clampFontSize, MAX_FONT_SIZE, MIN_FONT_SIZE } from '../../song/song';
+import { LiveText } from '../announcements';
 import { Stepper } from '../Stepper';
-import { Text } from '../Text';
 
 interface FontSizeStepperProps {
   fontSize: number;
@@ -17,7 +17,7 @@ export function FontSizeStepper({ fontSize, onChange }: FontSizeStepperProps) {
       canIncrease={fontSize < MAX_FONT_SIZE}
       onStep={(step) => onChange((currentSize) => clampFontSize(currentSize + step))}
     >
-      <Text variant="label" aria-live="polite">{`${fontSize} pt`}</Text>
+      <LiveText variant="label">{`${fontSize} pt`}</LiveText>
     </Stepper>
   );
 }

@@ -80,7 +80,7 @@ const useStyles = createStyles((colors) => ({
   pressed: { opacity: 0.6 },
   leftToRight: { flexDirection: 'row' },
   rightToLeft: { flexDirection: 'row-reverse' },
-  text: { fontFamily: FONTS.sheet, fontVariant: ['no-common-ligatures'] },
+  text: { fontFamily: FONTS.sheet },
   chord: { fontFamily: FONTS.sheetBold },
   markedToken: {
     borderRadius: 4,

@@ -26,4 +26,4 @@ export function Tablature({ rows, fontSize, width }: TablatureProps) {
   );
 }
 
-const styles = StyleSheet.create({ text: { fontFamily: FONTS.sheet, fontVariant: ['no-common-ligatures'] } });
+const styles = StyleSheet.create({ text: { fontFamily: FONTS.sheet } });

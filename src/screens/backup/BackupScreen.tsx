@@ -1,4 +1,5 @@
 import { usePreventRemove } from 'expo-router';
+import { Dialog } from '../../components/Dialog';
 import { LoadErrorView } from '../../components/LoadErrorView';
 import { LoadingView } from '../../components/LoadingView';
 import { Screen } from '../../components/Screen';
@@ -13,7 +14,7 @@ import { useBackupState } from './useBackupState';
 export function BackupScreen() {
   const { data: state, isError, refetch } = useBackupState();
   const actions = useBackupActions();
-  const { task, failure, pickedBackup, isBusy } = actions;
+  const { task, failure, pickedBackup, isBusy, unconfirmedBackupTime } = actions;
   // Going back from the choice of Merge or Replace leads to the overview.
   usePreventRemove(pickedBackup !== null, actions.discardPickedBackup);
 
@@ -45,6 +46,15 @@ export function BackupScreen() {
       <StackHeader title={pickedBackup ? 'Restore' : 'Backup and restore'} />
       {renderBody()}
       {task && <TaskOverlay task={task} />}
+      {unconfirmedBackupTime !== null && (
+        <Dialog
+          title="Did you save the backup?"
+          message="It protects your songs only if you sent it or saved it outside this app."
+          actions={[{ title: 'Yes, I saved it', onPress: () => actions.confirmBackup(unconfirmedBackupTime) }]}
+          cancelTitle="Not yet"
+          onCancel={actions.dismissUnconfirmedBackup}
+        />
+      )}
       {failure && (
         <FailureDialog failure={failure} onPickFile={actions.startPicking} onClose={actions.dismissFailure} />
       )}

@@ -16,7 +16,7 @@ export function TaskOverlay({ task: { title, fraction, cancel } }: { task: Task 
   const styles = useStyles();
   return (
     <Overlay onClose={cancel}>
-      <View aria-modal onAccessibilityEscape={cancel} style={StyleSheet.absoluteFill}>
+      <View accessibilityViewIsModal onAccessibilityEscape={cancel} style={StyleSheet.absoluteFill}>
         <Animated.View entering={FadeIn.delay(PANEL_DELAY_MS)} style={styles.scrim}>
           <View role="dialog" aria-label={title} style={styles.panel}>
             <View style={styles.titleRow}>

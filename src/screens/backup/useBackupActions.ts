@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 import type { Backup } from '../../backup/format';
 import type { RestoreMode } from '../../backup/planRestore';
 import { reloadAllQueries } from '../../hooks/queryClient';
 import { useStore } from '../../hooks/StoreContext';
+import { showNotice, showSuccess } from '../../hooks/toasts';
 import { useServices } from '../../services/ServicesContext';
 import { recordBackup } from '../../storage/backup/backupState';
 import { createBackup } from '../../storage/backup/createBackup';
@@ -29,6 +29,7 @@ export function useBackupActions() {
   const { task, runTask } = useTask();
   const [pickedBackup, setPickedBackup] = useState<PickedBackup | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
+  const [unconfirmedBackupTime, setUnconfirmedBackupTime] = useState<number | null>(null);
   const [isBusy, setIsBusy] = useState(false);
 
   async function runAction(failureOnError: Failure, action: () => Promise<void>): Promise<void> {
@@ -37,7 +38,7 @@ export function useBackupActions() {
     try {
       await action();
     } catch (error) {
-      if (error instanceof CancelledError) return void toast('Cancelled. Nothing was changed.');
+      if (error instanceof CancelledError) return showNotice('Cancelled. Nothing was changed.');
       console.warn(failureOnError.title, error);
       setFailure(failureOnError);
     } finally {
@@ -45,11 +46,19 @@ export function useBackupActions() {
     }
   }
 
-  async function shareBackup(uri: string, createdAt: number): Promise<void> {
-    await shareSheet.shareFile(uri, { mimeType: 'application/json', dialogTitle: 'Save your backup' });
+  async function recordSavedBackup(createdAt: number): Promise<void> {
+    setUnconfirmedBackupTime(null);
     await recordBackup(store, createdAt);
     await queryClient.invalidateQueries({ queryKey: BACKUP_STATE_QUERY_KEY });
-    toast.success('Backup created');
+    showSuccess('Backup created');
+  }
+
+  /** A backup counts only once it has left the app. */
+  async function shareBackup(uri: string, createdAt: number): Promise<void> {
+    const outcome = await shareSheet.shareFile(uri, { mimeType: 'application/json', dialogTitle: 'Save your backup' });
+    if (outcome === 'shared') await recordSavedBackup(createdAt);
+    else if (outcome === 'cancelled') showNotice('The backup was not saved.');
+    else setUnconfirmedBackupTime(createdAt);
   }
 
   async function backUpLibrary(): Promise<void> {
@@ -76,7 +85,7 @@ export function useBackupActions() {
       await reloadAllQueries(queryClient);
     });
     setPickedBackup(null);
-    toast.success('Backup restored');
+    showSuccess('Backup restored');
   }
 
   async function exchangeLibrary(successMessage: string): Promise<void> {
@@ -84,7 +93,7 @@ export function useBackupActions() {
       await undoRestore(store, options);
       await reloadAllQueries(queryClient);
     });
-    toast.success(successMessage);
+    showSuccess(successMessage);
   }
 
   return {
@@ -92,6 +101,9 @@ export function useBackupActions() {
     failure,
     pickedBackup,
     isBusy,
+    unconfirmedBackupTime,
+    confirmBackup: (createdAt: number) => void runAction(FAILURES.share, () => recordSavedBackup(createdAt)),
+    dismissUnconfirmedBackup: () => setUnconfirmedBackupTime(null),
     dismissFailure: () => setFailure(null),
     discardPickedBackup: () => setPickedBackup(null),
     startBackup: () => void runAction(FAILURES.create, backUpLibrary),

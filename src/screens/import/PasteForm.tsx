@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ErrorText } from '../../components/announcements';
 import { Button } from '../../components/Button';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Screen } from '../../components/Screen';
 import { StackHeader } from '../../components/StackHeader';
-import { Text } from '../../components/Text';
 import { TextInput } from '../../components/TextInput';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { MAX_TEXT_BYTE_COUNT } from '../../import/importResult';
@@ -76,11 +76,7 @@ function PasteInput({ onImported }: { onImported: (outcomes: FileOutcome[]) => v
       </StackHeader>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top - insets.bottom} style={styles.frame}>
         <View style={[styles.form, { paddingBottom: insets.bottom + 12 }]}>
-          {error !== null && (
-            <Text role="alert" aria-live="polite" variant="caption" color="danger">
-              {error}
-            </Text>
-          )}
+          {error !== null && <ErrorText>{error}</ErrorText>}
           <TextInput
             label="Chord sheet text"
             placeholder={PLACEHOLDER}

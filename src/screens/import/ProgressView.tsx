@@ -27,7 +27,7 @@ export function ProgressView({ progress }: { progress: ImportProgress | null }) 
     <MessageView icon={FileMusic} tone="welcome" title={title} message={progress?.fileName ?? ' '}>
       <View style={styles.progress}>
         <ProgressBar label="Import progress" fraction={progress ? getFraction(progress) : 0} />
-        <Text aria-live="polite" variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted">
           {describeStep(progress)}
         </Text>
       </View>

@@ -75,7 +75,8 @@ export function LeadSheet({ song, set, stageMode, onKeyChange }: LeadSheetProps)
               coveredHeight={coveredHeight}
               isStageMode={stageMode.isOn}
               isScrollEnabled={isScrollEnabled}
-              onChordPress={showChord}
+              // A touch on a moving sheet only holds it.
+              onChordPress={stageMode.isOn || autoscroll.isRunning ? undefined : showChord}
             />
           )}
         </SheetGestures>

@@ -27,6 +27,8 @@ export function useAutoscroll({ song, scroll, canScroll, isInFront }: Autoscroll
   useScrollAnimation({ scroll, isActive: isRunning && isInFront, pointsPerSecond, onEnd: stop });
 
   function start() {
+    // Android reports no end for a cancelled drag.
+    scroll.isDragging.set(false);
     if (scroll.isAtEnd.get()) void scroll.jumpToBlock(0);
     setIsStarted(true);
   }

@@ -1,8 +1,8 @@
 import { Dialog } from '../../components/Dialog';
 import { formatCount } from '../../components/formatCount';
-import { showSaveError } from '../../components/showSaveError';
 import { useSetlistNamesForSong } from '../../hooks/setlists';
 import { useDeleteSong } from '../../hooks/songs';
+import { showSaveError } from '../../hooks/toasts';
 import type { SongSummary } from '../../song/song';
 
 function describeConsequences(setlistNames: string[]): string {

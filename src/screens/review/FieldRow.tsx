@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ErrorText } from '../../components/announcements';
 import { Text } from '../../components/Text';
 import { TextInput, type TextInputProps } from '../../components/TextInput';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -20,11 +21,7 @@ export function FieldRow({ label, children }: { label: string; children: ReactNo
 }
 
 export function FieldError({ message }: { message: string }) {
-  return (
-    <Text role="alert" aria-live="polite" variant="caption" color="danger" style={styles.error}>
-      {message}
-    </Text>
-  );
+  return <ErrorText style={styles.error}>{message}</ErrorText>;
 }
 
 export function TextField({ error, caption, ...props }: TextInputProps & { error?: string; caption?: string }) {

@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { BottomSheet } from '../../components/BottomSheet';
 import { KeySheet } from '../../components/key-sheet/KeySheet';
 import { ListRow } from '../../components/ListRow';
-import { showSaveError } from '../../components/showSaveError';
 import { useRemoveSetlistEntry, useReorderSetlist, useUpdateEntryKey } from '../../hooks/setlists';
 import { useSong } from '../../hooks/songs';
+import { showSaveError } from '../../hooks/toasts';
 import type { SetlistEntryWithSong, SetlistWithSongs } from '../../song/setlist';
 
 interface EntryMenuProps {

@@ -23,18 +23,22 @@ export function AppNavigator() {
   const theme = usePreferredTheme(useSettings().theme);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const { scheme, colors } = theme;
+  // iOS asks the top screen for this, and Android the window.
+  const statusBarStyle = scheme === 'dark' ? 'light' : 'dark';
   useEffect(() => splashScreen.hide(), [splashScreen]);
 
   return (
     <ThemeContext value={theme}>
       <ThemeProvider value={navigationTheme}>
-        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={statusBarStyle} />
         <OverlayHost>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={{ headerShown: false, statusBarStyle }} />
         </OverlayHost>
         <pdfGlyphExtractor.Host />
         <Toaster
           theme={scheme}
+          // A window of its own would hide the app from VoiceOver.
+          fullWindowOverlay={false}
           positionerStyle={{ alignSelf: 'center', maxWidth: MAX_TOAST_WIDTH }}
           toastOptions={{
             style: {

@@ -2,7 +2,6 @@ import { LegendList } from '@legendapp/list/react-native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toast } from 'sonner-native';
 import { Button } from '../../../components/Button';
 import { DiscardDialog } from '../../../components/DiscardDialog';
 import { DuplicateTitleDialog } from '../../../components/DuplicateTitleDialog';
@@ -10,6 +9,7 @@ import { formatCount } from '../../../components/formatCount';
 import { navigateBack, StackHeader } from '../../../components/StackHeader';
 import { SUMMARY_ROW_HEIGHT } from '../../../components/SummaryRow';
 import { useOpenDraft } from '../../../hooks/drafts';
+import { showSuccess } from '../../../hooks/toasts';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { SCREEN_MARGIN } from '../../../theme/metrics';
 import type { FileOutcome } from '../useFileImport';
@@ -30,7 +30,7 @@ export function BatchView({ outcomes }: { outcomes: FileOutcome[] }) {
   const areAllPicked = pickedCount === unsavedCount;
 
   function showSavedSongs(songCount: number) {
-    toast.success(`${formatCount(songCount, 'song')} saved`);
+    showSuccess(`${formatCount(songCount, 'song')} saved`);
     leave(navigateBack);
   }
 

@@ -15,7 +15,7 @@ interface SheetBodyProps {
   coveredHeight: number;
   isStageMode: boolean;
   isScrollEnabled: boolean;
-  onChordPress: (chord: Chord) => void;
+  onChordPress?: (chord: Chord) => void;
 }
 
 export function SheetBody(props: SheetBodyProps) {
@@ -23,8 +23,8 @@ export function SheetBody(props: SheetBodyProps) {
   const { blocks, displayToken, width, columnBreak } = content;
   const { fontSize, notation } = song;
   const options = useMemo(
-    () => ({ displayToken, fontSize, width, notation, onChordPress: isStageMode ? undefined : onChordPress }),
-    [displayToken, fontSize, width, notation, isStageMode, onChordPress],
+    () => ({ displayToken, fontSize, width, notation, onChordPress }),
+    [displayToken, fontSize, width, notation, onChordPress],
   );
   if (blocks.length === 0) return <EmptySheet song={song} isLocked={isStageMode} />;
 

@@ -2,10 +2,11 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
+import { LiveText } from '../../../components/announcements';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Stepper } from '../../../components/Stepper';
-import { COMPACT_FONT_SCALE, Text } from '../../../components/Text';
+import { COMPACT_FONT_SCALE } from '../../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../../theme/metrics';
 import { createStyles } from '../../../theme/useTheme';
 import { MAX_SPEED_LEVEL, MIN_SPEED_LEVEL } from '../body/scrollSpeed';
@@ -37,9 +38,9 @@ export function FloatingControls({ autoscroll, stageMode, bottomInset }: Floatin
           onStep={autoscroll.changeSpeed}
           style={styles.raised}
         >
-          <Text variant="label" aria-live="polite" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.speed}>
+          <LiveText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.speed}>
             {`Speed ${speedLevel}`}
-          </Text>
+          </LiveText>
         </Stepper>
       )}
       {!stageMode.isOn && isRunning && (

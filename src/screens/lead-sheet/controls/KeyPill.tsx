@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../../components/announcements';
 import { Stepper } from '../../../components/Stepper';
 import { COMPACT_FONT_SCALE, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -26,12 +27,12 @@ export function KeyPill({ song, isCompact, onStep, onPress }: KeyPillProps) {
   const steps = toNearestSteps(song.transposeSteps + song.capo - song.originalCapo);
   const isShortName = name.length <= MAX_CAPTIONED_NAME_LENGTH;
   const captionProps = { variant: 'caption', color: 'textMuted', maxFontSizeMultiplier: 1 } as const;
+  useAnnouncement(describeKey(soundingKey));
   return (
     <Stepper decreaseLabel="Transpose down" increaseLabel="Transpose up" onStep={onStep} style={styles.pill}>
       <Touchable
         label={`Key: ${describeKey(soundingKey)}`}
         accessibilityHint="Opens all twelve keys"
-        aria-live="polite"
         onPress={onPress}
         style={styles.key}
       >

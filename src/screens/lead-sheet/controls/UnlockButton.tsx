@@ -27,7 +27,7 @@ export function UnlockButton({ onUnlock }: { onUnlock: () => void }) {
   return (
     <Touchable
       label="Leave stage mode"
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: 'Leave stage mode' }]}
       onAccessibilityAction={unlock}
       onAccessibilityTap={unlock}
       delayLongPress={HOLD_MS}

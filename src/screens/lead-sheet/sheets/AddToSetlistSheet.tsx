@@ -1,8 +1,9 @@
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { toast } from 'sonner-native';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { formatCount } from '../../../components/formatCount';
 import { ListRow } from '../../../components/ListRow';
 import { useAddSongToSetlist, useSetlists } from '../../../hooks/setlists';
+import { showSaveError, showSuccess } from '../../../hooks/toasts';
 import type { SetlistSummary } from '../../../song/setlist';
 
 interface AddToSetlistSheetProps {
@@ -28,12 +29,9 @@ function SetlistRow({ setlist, songId, onClose }: AddToSetlistSheetProps & { set
     addition.mutate(songId, {
       onSuccess: () => {
         onClose();
-        toast.success(`Added to ${setlist.name}`);
+        showSuccess(`Added to ${setlist.name}`);
       },
-      onError: (error) => {
-        console.warn(`Adding song "${songId}" to setlist "${setlist.id}" failed`, error);
-        toast.error("Couldn't add the song", { description: 'Check that your phone has free space, then try again.' });
-      },
+      onError: (error) => showSaveError("Couldn't add the song", error),
     });
   }
 
@@ -41,7 +39,7 @@ function SetlistRow({ setlist, songId, onClose }: AddToSetlistSheetProps & { set
     <ListRow
       icon={ListMusic}
       title={setlist.name}
-      description={setlist.songCount === 1 ? '1 song' : `${setlist.songCount} songs`}
+      description={formatCount(setlist.songCount, 'song')}
       disabled={addition.isPending}
       onPress={addSong}
     />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { LiveText } from '../../../components/announcements';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { Text } from '../../../components/Text';
 import { TextInput } from '../../../components/TextInput';
 import { describeToken } from '../../../song/layout/describeLine';
 import { RADII } from '../../../theme/metrics';
@@ -70,14 +70,13 @@ function ChordInput({ initialText, chordText, onSubmit, onClose }: ChordInputShe
         />
         <Button title="Set" label="Set chord" onPress={submit} />
       </View>
-      <Text
+      <LiveText
         role={error === null ? undefined : 'alert'}
-        aria-live="polite"
         variant="caption"
         color={error === null ? 'textMuted' : 'danger'}
       >
         {error ?? (spokenTokens.join(', ') || `Such as ${chordText.examples}`)}
-      </Text>
+      </LiveText>
     </View>
   );
 }

@@ -87,6 +87,8 @@ export function TextEditor({ editor, updateEditor, line, lineId, songKey }: Line
           autoFocus={isTyping}
           autoCapitalize={isProse ? 'sentences' : 'none'}
           autoCorrect={isProse}
+          // iOS would otherwise turn the `--` of tablature into a dash.
+          keyboardType={type === 'tab' ? 'ascii-capable' : 'default'}
           smartInsertDelete={false}
           onFocus={() => updateEditor(startTyping)}
           onChangeText={changeText}
