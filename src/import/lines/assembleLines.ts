@@ -1,17 +1,18 @@
 import { createChordLyricLine, createTextLine, isStanzaBreak, type Line } from '../../song/line';
+import { centersChords, type ChordPair } from './centeredChords';
 import type { Token } from './chordReader';
 import type { ClassifiedRow } from './classifyRows';
 import { drawsSpacesBeforeChords, joinSplitWords } from './joinSplitWords';
-import { placeChords, type PlacedRow } from './placeChords';
+import { placeChords } from './placeChords';
 import { isInstrumentalLabel } from './sectionLabel';
 import { joinWrappedLines, type SourcedLine } from './wrappedLines';
 
-/** A chord row belongs to the lyric below it, unless it is labeled as instrumental: `Intro: G C`. */
-function isAboveLyric(rows: ClassifiedRow[], index: number): boolean {
-  const [chordRow, nextRow] = [rows[index], rows[index + 1]];
-  if (chordRow?.kind !== 'chords' || nextRow?.kind !== 'text') return false;
-  const firstToken = chordRow.tokens[0]?.text ?? '';
-  return !(firstToken.endsWith(':') && isInstrumentalLabel(firstToken));
+/** A chord row belongs to the lyric below it, unless it is instrumental: `Intro: G C`, or bars above a remark. */
+function isAboveLyric(tokens: Token[], nextRow: ClassifiedRow): boolean {
+  const firstToken = tokens[0]?.text ?? '';
+  const isLabeledInstrumental = firstToken.endsWith(':') && isInstrumentalLabel(firstToken);
+  const isGridAboveRemark = firstToken.includes('|') && /^\s*\([^()]*\)\s*$/.test(nextRow.row.text);
+  return nextRow.kind === 'text' && !isLabeledInstrumental && !isGridAboveRemark;
 }
 
 function createChordLine(tokens: Token[]): Line {
@@ -59,13 +60,15 @@ export function removeRedundantBreaks(lines: Line[]): Line[] {
 
 /** Merges each chord row with the lyric below it and turns the other rows into lines of their own. */
 export function assembleLines(rows: ClassifiedRow[]): Line[] {
-  const placedRows = new Map<number, PlacedRow>();
+  const pairsByLyricIndex = new Map<number, ChordPair>();
   rows.forEach((chordRow, index) => {
     const lyricRow = rows[index + 1];
-    if (chordRow.kind === 'chords' && lyricRow && isAboveLyric(rows, index)) {
-      placedRows.set(index + 1, placeChords(chordRow.row, chordRow.tokens, lyricRow.row));
+    if (chordRow.kind === 'chords' && lyricRow && isAboveLyric(chordRow.tokens, lyricRow)) {
+      pairsByLyricIndex.set(index + 1, { chordRow: chordRow.row, tokens: chordRow.tokens, lyricRow: lyricRow.row });
     }
   });
+  const isCentered = centersChords([...pairsByLyricIndex.values()]);
+  const placedRows = new Map([...pairsByLyricIndex].map(([index, pair]) => [index, placeChords(pair, isCentered)]));
   const drawsSpaces = drawsSpacesBeforeChords([...placedRows.values()]);
 
   const lines: SourcedLine[] = [];

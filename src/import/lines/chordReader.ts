@@ -44,6 +44,14 @@ function normalizeEnglishNotes(text: string): string {
   return text.replace(/^\(?[a-gH]|\/[a-gH](?!dd)/g, (note) => note.toUpperCase().replace('H', 'B'));
 }
 
+/** Rewrites `7m` (a major seventh), `5b` and the `o` of `G#o`, which the grammar spells `7M`, `b5` and `°`. */
+function normalizeBrazilianSuffix(text: string): string {
+  return text
+    .replace(/7m(?![a-z])/, '7M')
+    .replace(/(13|11|[59])([b#])(?!\d)/g, '$2$1')
+    .replace(/^([A-G]#|[DEG]b|Bb)o(?![a-z])/, '$1°');
+}
+
 /** Replaces the characters that only look like those of a chord. */
 function replaceLookalikes(word: string): string {
   return word
@@ -56,7 +64,9 @@ function readChord(word: string, { notation, allowsLowercase }: ChordDialect): s
   if (!NOTE_START_PATTERN.test(text)) return null;
   const isLowercase = /^\(?[a-z]/.test(text);
   if (isLowercase && !allowsLowercase && notation !== 'german') return null;
-  const chord = parseNotatedChord(notation === 'english' ? normalizeEnglishNotes(text) : text, notation);
+  const casedText = notation === 'english' ? normalizeEnglishNotes(text) : text;
+  const chord =
+    parseNotatedChord(casedText, notation) ?? parseNotatedChord(normalizeBrazilianSuffix(casedText), notation);
   return chord && formatChord(chord);
 }
 
@@ -87,7 +97,10 @@ function splitGluedWord(word: string, dialect: ChordDialect, allowsAdjacentChord
     tokens.push(token);
     start = token.end;
   }
-  return tokens.filter(({ text }) => text !== '[' && text !== ']');
+  // A period or comma glued to a chord is punctuation, not a beat.
+  return tokens.filter(
+    ({ text }, index) => text !== '[' && text !== ']' && !(/^[.,]$/.test(text) && tokens[index - 1]?.kind === 'chord'),
+  );
 }
 
 function readWord(word: string, dialect: ChordDialect, isAmongChords: boolean): Token[] {

@@ -4,10 +4,11 @@ import { countWhere } from './statistics';
 
 /** The share of a row's tokens, markers aside, that must be chords. */
 const MIN_CHORD_SHARE = 0.6;
-/** A parenthesized phrase, a spaced repeat count (`x 2`, `4 bars`), or a word. */
-const WORD_PATTERN = /\([^()]{1,80}\)(?!\S)|(?:(?:[x×] ?)?\d+ (?:bars?|measures?|beats?|times)|[x×] \d+)(?!\S)|\S+/g;
+/** A remark after an arrow, a parenthesized phrase, a spaced repeat count (`x 2`, `4 bars`), or a word. */
+const WORD_PATTERN =
+  /(?:<-|←).*\S|\([^()]{1,80}\)(?!\S)|(?:(?:[x×] ?)?\d+ (?:bars?|measures?|beats?|times)|[x×] \d+)(?!\S)|\S+/g;
 
-const CHORD_SHAPE_PATTERN = /^[A-H](?:[#♯♭]|b?(?:m?\d|m?(?:add|sus|maj|dim|aug)(?![a-z])|m?\/[A-H](?![a-z]{2})))/;
+const CHORD_SHAPE_PATTERN = /^[A-H](?:[#♯♭]|b?(?:m?\(?\d|m?(?:add|sus|maj|dim|aug)(?![a-z])|m?\/[A-H](?![a-z]{2})))/;
 
 function isRemark(phrase: string, reader: ChordReader): boolean {
   const words = phrase.slice(1, -1).split(' ').filter(Boolean);

@@ -2,13 +2,15 @@ import type { Line } from '../../song/line';
 import { readAnnotatedChords } from './annotatedChords';
 import type { ChordReader, Token } from './chordReader';
 import { hasNoChordMarker, isChordRow, isPlainWord, rereadWords, tokenizeRow } from './chordRow';
-import { findEdgeRanges, findInlineRanges } from './inlineChords';
+import { findEdgeRanges, findSideRanges } from './edgeChords';
+import { findInlineRanges } from './inlineChords';
 import { createInlineLine } from './inlineLine';
 import { parseMetadataRow } from './metadata';
 import { getRowStyle, isBlankRow, type CharacterBox, type Row } from './row';
 import { parseSectionLabel } from './sectionLabel';
 import { isRule, isTablature } from './specialRows';
 import { splitLabel } from './splitLabel';
+import { countWhere } from './statistics';
 
 export type RowRole =
   | { kind: 'blank' | 'text' | 'comment' | 'tab' }
@@ -26,10 +28,12 @@ export type ClassifiedRow = RowRole & {
 };
 
 /** Any name in brackets that fills a row is a section: `[Spoken]`. */
-const BRACKETED_NAME_PATTERN = /^\s*\[(\p{L}[^[\]]{0,40})\]:?\s*$/u;
+const BRACKETED_NAME_PATTERN = /^\s*\[(\p{L}[^[\]]{0,80})\]:?\s*$/u;
 
 /** The order of the sections by their initials, of which C and B look like chords: `Intro, V1, C, V2, C, B`. */
 const SONG_MAP_PATTERN = /^\s*(?:\p{Lu}[\p{L}\d×]{0,9}[\s,>–-]+){3,}\S{1,10}\s*$/u;
+
+const MIN_SIDE_COLUMN_ROW_COUNT = 3;
 
 function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
   if (isBlankRow(row) || isRule(row.text)) return { kind: 'blank' };
@@ -63,11 +67,17 @@ export function classifyRows(sourceRows: Row[], reader: ChordReader): Classified
     reader,
   );
 
+  const sideRangesByRow = tokenizedRows.map(({ row, tokens }, index) =>
+    isLyricRow[index] ? findSideRanges(row.text, tokens) : [],
+  );
+  const hasSideColumn = countWhere(sideRangesByRow, (ranges) => ranges.length > 0) >= MIN_SIDE_COLUMN_ROW_COUNT;
+
   return tokenizedRows.map(({ row, leadingLabel, tokens, role }, index) => {
     const { style, styleKey } = getRowStyle(row);
     let ranges = role.kind === 'tab' ? [] : (rangesByRow[index] ?? []);
     const isUnderChords = tokenizedRows[index - 1]?.role.kind === 'chords';
-    if (ranges.length === 0 && role.kind === 'text' && !isUnderChords) ranges = findEdgeRanges(row, tokens);
+    if (ranges.length === 0 && hasSideColumn) ranges = sideRangesByRow[index] ?? [];
+    if (ranges.length === 0 && role.kind === 'text' && !isUnderChords) ranges = findEdgeRanges(row.text, tokens);
     if (ranges.length === 0 || parseMetadataRow(row.text)?.remainder === '')
       return { row, leadingLabel, style, styleKey, ...role };
     return { row, leadingLabel, style, styleKey, kind: 'inline', line: createInlineLine(row.text, ranges, reader) };

@@ -36,7 +36,7 @@ function parseTempo(text = ''): number | null {
 
 function getTitle(fields: SongFields, sourceFileName: string): string {
   const fileTitle = sourceFileName.replace(/\.[a-z\d]{1,8}$/i, '').replace(/_/g, ' ');
-  const titles = [fields.title, fileTitle].map((title) => normalizeText(title, MAX_TITLE_LENGTH));
+  const titles = [fields.title, fields.heading, fileTitle].map((title) => normalizeText(title, MAX_TITLE_LENGTH));
   return titles.find(Boolean) ?? UNTITLED_SONG_TITLE;
 }
 

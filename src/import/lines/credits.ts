@@ -9,7 +9,7 @@ const MIN_WRAPPED_CREDIT_LENGTH = 55;
 const HEADER_TEXT_PATTERN = /^\p{Lu}[\p{L} ]{1,20}: +\S|https?:\/\/|^[Bb]y \p{Lu}/u;
 /** A labeled value, an address, a reference to a hymnal, or a playing instruction. */
 const NOT_ARTIST_PATTERN =
-  /^[^\p{L}\d'‘"“]|^\P{L}*$|^[\p{L} ]+:|https?:|www\.|\b(?:n|no|p)\. ?\d|\b(?:strum|slowly|moderately|intro|verse|chords?|notes?|play|capo)\b/iu;
+  /^[^\p{L}\d'‘"“]|^\P{L}*$|^[\p{L} ]+:|=|\bbpm\b|https?:|www\.|\b(?:n|no|p)\. ?\d|\b(?:strum|slowly|moderately|intro|verse|chords?|notes?|play|capo)\b/iu;
 const CREDIT_SEPARATOR_PATTERN = / {3,}| [·|•] /;
 
 function countLeadingTextRows(rows: ClassifiedRow[]): number {

@@ -2,6 +2,7 @@ import { memoize } from '../../music/memoize';
 import type { Notation } from '../../music/notation';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
 import { NOTE_START_PATTERN, type ChordDialect } from './chordReader';
+import { SIDE_COLUMN_GAP } from './edgeChords';
 import { countWhere } from './statistics';
 
 const WORD_PATTERN = /[^\s|[\]]+/g;
@@ -25,7 +26,7 @@ export function isChordInAnyNotation(word: string): boolean {
   return findNotation(word) !== null;
 }
 
-/** Returns the possible chords of a row that consists of them, or else those in its brackets. */
+/** Returns the possible chords of a row that consists of them, or else those beside it or in its brackets. */
 function listCandidates(text: string): string[] {
   const words = text.match(WORD_PATTERN) ?? [];
   const chords: string[] = [];
@@ -36,6 +37,9 @@ function listCandidates(text: string): string[] {
     if (otherWordCount > words.length * MAX_OTHER_WORD_SHARE) break;
   }
   if (otherWordCount <= (chords.length + otherWordCount) * MAX_OTHER_WORD_SHARE) return chords;
+  const sideIndex = text.trimEnd().lastIndexOf(SIDE_COLUMN_GAP);
+  const sideWords = sideIndex > 0 ? (text.slice(sideIndex).match(WORD_PATTERN) ?? []) : [];
+  if (sideWords.length > 1 && sideWords.every(isChordInAnyNotation)) return sideWords;
   if (!text.includes('[') && !text.includes('(')) return [];
   const bracketedTexts = text.match(BRACKETED_PATTERN) ?? [];
   return bracketedTexts.flatMap((bracketedText) => bracketedText.slice(1, -1).split(' ')).filter(isChordInAnyNotation);
@@ -69,7 +73,9 @@ function isGerman(candidatesByRow: string[][], englishChords: string[], texts: s
   if (candidatesByRow.every((row) => row.every((chord) => findNotation(chord) === 'english')))
     return hasGermanB(englishChords, texts);
   // A lone `a` or `Es` is a word. Beside a certain chord it is a chord.
-  const chords = candidatesByRow.filter((row) => row.some((chord) => /^\(?[A-H](?![a-z])|^[A-H]m/.test(chord))).flat();
+  const chords = candidatesByRow
+    .filter((row) => row.some((chord) => /^\(?[A-H](?![a-z])|^[A-H]m|^[CFGcfg]is/.test(chord)))
+    .flat();
   const countMatches = (pattern: RegExp) => countWhere(chords, (chord) => pattern.test(chord));
   // Bm and B7 are common with B natural and rare with B flat, so they outweigh a stray H.
   const hasGermanNames = countMatches(GERMAN_NAME_PATTERN) > countMatches(/^B(?:m(?!aj)|7)/);

@@ -34,7 +34,11 @@ function findSquareBracketRanges({ text }: Row, reader: ChordReader): InlineRang
   return findBracketedRanges(text, SQUARE_BRACKET_PATTERN, (content) => {
     const tokens = rereadWords(tokenizeRow(content, reader), reader);
     const wordCount = countTokens(tokens, 'word');
-    return wordCount <= countTokens(tokens, 'chord') || MISSPELLED_CHORD_PATTERN.test(content) ? tokens : [];
+    // `[Form A]` starts with a word and is a label.
+    return (tokens[0]?.kind !== 'word' && wordCount <= countTokens(tokens, 'chord')) ||
+      MISSPELLED_CHORD_PATTERN.test(content)
+      ? tokens
+      : [];
   });
 }
 
@@ -92,32 +96,4 @@ export function findInlineRanges(rows: Row[], isLyricRow: boolean[], reader: Cho
       ranges.every((range) => range.end <= start || range.start >= end);
     return [...ranges, ...(styled[index] ?? []).filter(isOutsideBrackets)].sort((a, b) => a.start - b.start);
   });
-}
-
-/**
- * Finds the chords that are typed without brackets before or after the words of a row: `lift the lamp   G C D`.
- * A lone chord needs a wide gap and a name that is no word.
- */
-export function findEdgeRanges({ text }: Row, tokens: Token[]): InlineRange[] {
-  if (tokens.every(({ kind }) => kind !== 'chord')) return [];
-  const firstWordIndex = tokens.findIndex(({ kind }) => kind === 'word');
-  const lastWordIndex = tokens.findLastIndex(({ kind }) => kind === 'word');
-  return [tokens.slice(0, Math.max(0, firstWordIndex)), tokens.slice(lastWordIndex + 1)].flatMap(
-    (edgeTokens, edgeIndex) => {
-      const chords = edgeTokens.filter(({ kind }) => kind === 'chord');
-      const [firstChord] = chords;
-      const end = edgeTokens.at(-1)?.end;
-      if (!firstChord || end === undefined) return [];
-      const start = edgeIndex === 0 ? 0 : firstChord.start;
-      const isSetApart = edgeIndex === 0 ? text.startsWith('  ', end) : text.endsWith('  ', start);
-      const isUnmistakable = chords.some((chord) =>
-        /^\(?[A-H](?:.*[\d#/]|(?<![AE])m$)/.test(text.slice(chord.start, chord.end)),
-      );
-      const evidenceCount = Number(isSetApart) + Number(isUnmistakable) + Number(chords.length > 1);
-      const rangeTokens = edgeTokens.filter((token) => token.start >= start).map((token) => token.text);
-      return evidenceCount >= 2 || (isSetApart && edgeIndex === 1 && /^[B-G]$/.test(text.slice(start)))
-        ? [{ start, end, tokens: rangeTokens }]
-        : [];
-    },
-  );
 }

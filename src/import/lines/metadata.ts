@@ -1,6 +1,8 @@
 /** The fields that a chart prints, as written. `createImportedSong` validates them. */
 export interface SongFields {
   title?: string;
+  /** The first row of a songbook's song. It stands in for a missing title. */
+  heading?: string;
   artist?: string;
   /** A writer's credit. It stands in for a missing artist. */
   author?: string;
@@ -20,9 +22,9 @@ export interface MetadataRow {
 const SEPARATOR = String.raw`\s*(?:[:=–-]\s*)?`;
 const NOTE = '(?:Do|R[eé]|Mi|Fa|Sol|La|Si|[A-H](?:is|es|s)?)';
 const KEY_VALUE = String.raw`${NOTE}(?:[#b♯♭]|[ -](?:flat|sharp))?(?:[ -]?(?:major|minor|maj|min|dur|moll|ma[yi]or|menor|maggiore|minore|majeur|mineur)|mi|m|-)?`;
-const KEY_NAME = '(?<!original )(?:key(?: of)?|tom|tono|tonalidade?|tonalit[àé]|tonart|toonsoort)';
+const KEY_NAME = '(?<!original )(?:key(?: of)?|tom|tono|tonalidade?|tonalit[àé]|tone?art|toonsoort)';
 const CAPO_NAME = '(?:capo(?:traste|tasto|dastre)?|kapo(?:daster)?|cejilla)';
-const CAPO_VALUE = String.raw`(?:(?:on|at|in|na|no|en|al|el|im|fret|traste|bund) ){0,3}(\d{1,2}|[IVX]{1,4}(?!\p{L})|none|no)(?:st|nd|rd|th|[ªº°.]|e)?(?: (?:fret|casa|traste|tasto|bund|case))?(?: \(\S{1,6} shapes\))?`;
+const CAPO_VALUE = String.raw`(?:(?:on|at|in|na|no|en|al|el|im|fret|traste|bund) ){0,3}(\d{1,2}|[IVX]{1,4}(?!\p{L})|none|no(?: capo)?)(?:st|nd|rd|th|[ªº°.]|e)?(?: (?:fret|casa|traste|tasto|bund|case))?(?: \(\S{1,6} shapes\))?`;
 
 function createFieldPattern(source: string): RegExp {
   return new RegExp(String.raw`(?<![\p{L}\d/])(?:${source})(?![\p{L}\d#/])`, 'iu');
@@ -31,10 +33,15 @@ function createFieldPattern(source: string): RegExp {
 const INLINE_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
   [
     'key',
-    createFieldPattern(String.raw`${KEY_NAME}(?!\p{L})${SEPARATOR}\[?(${KEY_VALUE})|(?<=\[)(${KEY_VALUE})(?=, ?\d)`),
+    createFieldPattern(
+      String.raw`${KEY_NAME}(?!\p{L})${SEPARATOR}\[?(${KEY_VALUE})|(?<=\[)(${KEY_VALUE})(?=, ?\d)|(?<=^|  )(${NOTE}[#b♯♭]?[ -](?:major|minor|dur|moll))(?=$|  )|^(${KEY_VALUE})(?=, \d+ ?bpm)`,
+    ),
   ],
   ['capo', createFieldPattern(`${CAPO_NAME}${SEPARATOR}${CAPO_VALUE}|(no|sem|sin) ${CAPO_NAME}`)],
-  ['tempo', createFieldPattern(String.raw`(?:tempo|bpm|[♩♪])${SEPARATOR}(\d{2,3})(?:\.\d+)?(?: ?bpm)?|(\d{2,3}) ?bpm`)],
+  [
+    'tempo',
+    createFieldPattern(String.raw`(?:ti?empo|bpm|[♩♪])${SEPARATOR}(\d{2,3})(?:\.\d+)?(?: ?bpm)?|(\d{2,3}) ?bpm`),
+  ],
   [
     'timeSignature',
     createFieldPattern(
@@ -57,7 +64,7 @@ const ROW_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
   ['copyright', /^copyright\s*:\s*(.+)/i],
   ['copyright', /^(.*(?:©|\(c\) ?(?:19|20)\d\d).*|(?:copyright|public domain)\b.*)/i],
 ];
-const FIELD_HINT_PATTERN = /\d|key|to[mno]|[ck]apo|cejilla/i;
+const FIELD_HINT_PATTERN = /\d|key|to[mno]|m[ai][jn]or|dur|moll|[ck]apo|cejilla/i;
 const EMPTY_BRACKETS_PATTERN = /\([\s,]*\)|\[[\s,]*\]/g;
 const OUTER_SEPARATOR_PATTERN = /^[\s|·•,;:–-]+|[\s|·•,;:–-]+$/g;
 const MAX_METADATA_ROW_LENGTH = 300;
@@ -69,7 +76,7 @@ export function parseMetadataRow(text: string): MetadataRow | null {
   const fields: SongFields = {};
   for (const [name, pattern] of FIELD_HINT_PATTERN.test(remainder) ? INLINE_FIELD_PATTERNS : []) {
     const match = pattern.exec(remainder);
-    const value = match?.[1] ?? match?.[2];
+    const value = match?.slice(1).find(Boolean);
     // `the key of a door` and `tom a` are lyrics: an unlabeled lowercase note is a word.
     if (!match || !value || (name === 'key' && /^[a-z]+$/.test(value) && !match[0].includes(':'))) continue;
     fields[name] = value;

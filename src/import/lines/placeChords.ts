@@ -1,7 +1,8 @@
 import type { PlacedChord } from '../../song/line';
+import { findCenteredIndex, type ChordPair } from './centeredChords';
 import type { Token } from './chordReader';
 import { getLeft, getRight, MAX_GAP_SPACE_COUNT, type Row } from './row';
-import { findMaximum } from './statistics';
+import { countWhere, findMaximum } from './statistics';
 
 /** A chord that starts this close before a letter is on that letter: both have side bearings and rounding errors. */
 const LEFT_EDGE_TOLERANCE_EM = 0.12;
@@ -36,28 +37,47 @@ function findDiagramWordIndex(row: Row, center: number, fontSize: number): numbe
   return nearestIndex !== undefined && getError(nearestIndex) <= fontSize ? nearestIndex : undefined;
 }
 
-/** Attaches each token of `chordRow` to the character of `lyricRow` under its left edge. */
-export function placeChords(chordRow: Row, tokens: Token[], lyricRow: Row): PlacedRow {
-  const fontSize = lyricRow.boxes?.[0]?.fontSize;
-  if (fontSize === undefined)
-    return { ...lyricRow, chords: tokens.map(({ start, text }) => ({ pos: start, chord: text })) };
+/** `|G` and `G|` are one sign on the page, so a marker shares the position of the chord that it is glued to. */
+function getAnchorIndex(tokens: Token[], index: number): number {
+  const [beforePrevious, previous, token] = [tokens[index - 2], tokens[index - 1], tokens[index] as Token];
+  if (previous?.end !== token.start) return token.start;
+  const isAfterLeadingMarker = previous.kind === 'marker' && beforePrevious?.end !== previous.start;
+  return isAfterLeadingMarker || (token.kind === 'marker' && previous.kind === 'chord')
+    ? getAnchorIndex(tokens, index - 1)
+    : token.start;
+}
 
-  const lefts = tokens.map(({ start }) => getLeft(chordRow, start));
+/** Attaches each token to the lyric character under its left edge, or to the word on which it `isCentered`. */
+export function placeChords({ chordRow, tokens, lyricRow }: ChordPair, isCentered: boolean): PlacedRow {
+  const fontSize = lyricRow.boxes?.[0]?.fontSize;
+  const lefts = tokens.map((_, index) => getLeft(chordRow, getAnchorIndex(tokens, index)));
+  if (fontSize === undefined)
+    return { ...lyricRow, chords: tokens.map(({ text }, index) => ({ pos: lefts[index] ?? 0, chord: text })) };
+
   const characterWidth = fontSize * AVERAGE_CHARACTER_WIDTH_EM;
-  const leadingCount = lefts.filter((left) => left < getLeft(lyricRow, 0) - characterWidth / 2).length;
+  const [firstToken] = tokens;
+  const startsCentered = isCentered && firstToken && findCenteredIndex(chordRow, firstToken, lyricRow, 0) === 0;
+  const leadingCount = startsCentered
+    ? 0
+    : countWhere(lefts, (left) => left < getLeft(lyricRow, 0) - characterWidth / 2);
   const row = padToPosition(lyricRow, lefts[0] ?? 0, leadingCount);
   const hasDiagrams = (lyricRow.gapAbove ?? 0) > fontSize * MIN_DIAGRAM_HEIGHT_EM;
   const { length } = row.text;
   let index = 0;
+  let minPos = 0;
   let minTrailingPos = length;
-  const chords = tokens.map(({ text, end }, tokenIndex) => {
+  const chords = tokens.map((token, tokenIndex) => {
+    const { text, end } = token;
     const left = lefts[tokenIndex] ?? 0;
     const wordIndex = hasDiagrams
       ? findDiagramWordIndex(row, (left + getRight(chordRow, end - 1)) / 2, fontSize)
       : undefined;
     if (wordIndex !== undefined && wordIndex >= index) index = wordIndex;
     else while (index < length && getRight(row, index) <= left + fontSize * LEFT_EDGE_TOLERANCE_EM) index++;
-    if (index < length) return { pos: index, chord: text };
+    if (index < length) {
+      minPos = Math.max(minPos, (isCentered ? findCenteredIndex(chordRow, token, row, index) : undefined) ?? index);
+      return { pos: minPos, chord: text };
+    }
     const isAfterSpace = left - getRight(row, length - 1) > characterWidth / 3;
     const pos = Math.max(minTrailingPos, length + Number(isAfterSpace));
     minTrailingPos = pos + text.length + 1;

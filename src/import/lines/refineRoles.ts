@@ -1,6 +1,8 @@
+import { REPEAT_COUNT_PATTERN } from '../../song/marker';
 import type { ChordReader } from './chordReader';
 import { countTokens, hasChordShape, rereadWords, tokenizeRow } from './chordRow';
 import type { ClassifiedRow } from './classifyRows';
+import { getIndent, getRight } from './row';
 import { collectStyles, type SongStyles } from './songStyles';
 
 /** Chord names that are also words or sung syllables. */
@@ -10,7 +12,7 @@ const SUNG_LABEL_PATTERN = /^\s*(?:\p{Ll}+\.?|Turn|End|Break|Solo|Final)\s*$/u;
 const REPEAT_OBJECT =
   'verse|chorus|bridge|refrain|intro|riff|line|last|from|to|and|until|twice|once|all|above|[x×]? ?\\d';
 const INSTRUCTION_PATTERN = new RegExp(
-  String.raw`^\s*(?:\(repeat|\(?(?:repeat(?: (?:the )?(?:${REPEAT_OBJECT}).{0,30}|\W*)|key change|[x×] ?\d+|\d+ ?[x×])\W*$|https?:)`,
+  String.raw`^\s*(?:\(repeat|\(?(?:repeat(?: (?:the )?(?:${REPEAT_OBJECT}).{0,30}|\W*)|key change)\W*$|https?:)`,
   'i',
 );
 const SHORT_HEADING_PATTERN = /^\s*(\p{Lu}[\p{L}\d.]*(?: [\p{L}\d.]+){0,2}):\s*$/u;
@@ -25,7 +27,7 @@ interface RowContext {
 
 /** `La la la` and `A` parse as chords. They are lyrics in the lyric style, or as one syllable under a chord row. */
 function isSungChordName({ row, styleKey }: ClassifiedRow, { previous, styles }: RowContext): boolean {
-  if (!WORD_LIKE_ROW_PATTERN.test(row.text)) return false;
+  if (!WORD_LIKE_ROW_PATTERN.test(row.text) || /^\s*[AE]m?(?: [AE]m?)+\s*$/.test(row.text)) return false;
   if (styles.chordKeys.size > 0) return styles.lyricKeys.has(styleKey);
   const words = row.text.toLowerCase().match(/\p{L}+/gu) ?? [];
   return previous?.kind === 'chords' && words.length > 1 && words.every((word) => word === words[0] && word.length > 1);
@@ -46,6 +48,10 @@ function refineTextRow(textRow: ClassifiedRow, context: RowContext, reader: Chor
   const { row, styleKey } = textRow;
   const { previous, next, styles } = context;
   const isLyricStyle = styles.lyricKeys.has(styleKey);
+  // A repeat count is not sung, but after the last chord of the row above it continues that row.
+  const followsChords =
+    previous?.kind === 'chords' && getIndent(row) >= getRight(previous.row, previous.row.text.length - 1);
+  if (REPEAT_COUNT_PATTERN.test(row.text.trim()) && !followsChords) return { ...textRow, kind: 'comment' };
   if (previous?.kind === 'chords' && isLyricStyle) return textRow;
   if (styles.chordKeys.has(styleKey) || (next?.kind === 'text' && hasChordShape(row.text.trim()))) {
     const tokens = rereadWords(tokenizeRow(row.text, reader), reader);

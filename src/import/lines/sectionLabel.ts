@@ -5,14 +5,15 @@ const SUNG_SECTION_NAMES = [
   'verso|estrofa|estrofe|coro|estribillo|puente|refr[aã]o|ponte|parte',
   // French, German, Dutch and Italian
   'couplet|pont|strophe|vers|kehrvers|brücke|refrein|strofa|ritornello|inciso|rit|ref|refr',
-  // Russian
+  // Czech, Polish and Russian
+  'sloka|refr[eé]n|zwrotka',
   'куплет|припев|пр|бридж',
 ].join('|');
 const INSTRUMENTAL_SECTION_NAMES = [
   'intro|introduction|outro|ending|end|interlude|instrumental|inst|solo|break|breakdown|turnaround|turn|riff|coda|link',
   'introducci[oó]n|interludio|final|introdu[cç][aã]o|interlúdio|passagem',
   'vorspiel|zwischenspiel|nachspiel|schluss|introduzione|strumentale|finale|intermezzo|assolo',
-  'вступление|проигрыш',
+  'intermedio|inicio|předehra|mezihra|dohra|вступление|проигрыш',
 ].join('|');
 const QUALIFIER = [
   'pr[eé]|post|p[oó]s|half|final|last|alt|double|short|repeat|instrumental|guitar|piano|bass|uke|ukulele|harmonica',
@@ -37,6 +38,8 @@ const LETTER_SPACED_PATTERN = /^(?:\S ){3,}/;
 const BADGE_PATTERN = /^(\p{Lu})\p{L}?\d? (?=\1)/u;
 const PREFIX_PATTERN =
   /^\s*(?!\s)(?:\[([^[\]]{2,30})\]:?|\(([^()]{2,30})\):?|([^:(][^:]{1,30}):(?!\/)|(\p{L}{2,5}\.)(?=\s))/u;
+/** `R:` and `R2:` mark the chorus in Czech, Slovak, Polish and German. */
+const REFRAIN_PREFIX_PATTERN = /^\s*(R\d?)\.?:(?=\s+\S)/;
 const MAX_LABEL_LENGTH = 60;
 const MAX_PADDED_LABEL_LENGTH = 160;
 
@@ -52,7 +55,8 @@ export function parseSectionLabel(text: string): string | null {
   const compactText = text.trim().replace(/\s+/g, ' ');
   if (compactText.length > MAX_LABEL_LENGTH) return null;
   const label = removeDecoration(compactText);
-  const candidates = [label, label.replace(BADGE_PATTERN, '')];
+  // A raised number may precede the name: `2Verse 1`.
+  const candidates = [label.replace(/^\d+(?=\p{Lu}\p{Ll})/u, ''), label.replace(BADGE_PATTERN, '')];
   if (LETTER_SPACED_PATTERN.test(label)) candidates.push(label.replace(/ /g, '').replace(/\d+$/, ' $&'));
   return candidates.find((candidate) => LABEL_PATTERN.test(candidate)) ?? null;
 }
@@ -65,6 +69,8 @@ export interface LabelPrefix {
 
 /** Finds a label that brackets, a colon or a period set apart from the rest of the row: `Chorus: Lift the lamp`. */
 export function parseLabelPrefix(text: string): LabelPrefix | null {
+  const refrainMatch = REFRAIN_PREFIX_PATTERN.exec(text);
+  if (refrainMatch?.[1]) return { label: refrainMatch[1], length: refrainMatch[0].length };
   const match = PREFIX_PATTERN.exec(text);
   const label = match && parseSectionLabel(match[1] ?? match[2] ?? match[3] ?? match[4] ?? '');
   // `End.` and `Turn.` are sentences; only an abbreviation ends in a period.

@@ -16,6 +16,7 @@ export interface SongStyles {
 const MIN_SUNG_ROW_SHARE = 0.4;
 /** A style is a chord style if it has this many times as many chord rows as sung rows. */
 const MIN_CHORD_ROW_RATIO = 4;
+const MAX_EMPHASIS_SIZE_DIFFERENCE = 0.05;
 
 function groupByStyle(rows: ClassifiedRow[]): Map<string, ClassifiedRow[]> {
   return groupBy(rows, ({ styleKey }) => styleKey);
@@ -37,7 +38,8 @@ export function collectStyles(rows: ClassifiedRow[]): SongStyles {
   function isLyricKey(key: string): boolean {
     const style = textRows.get(key)?.[0]?.style;
     // Italic or bold of the same size and color is a chorus, however few of its rows have chords.
-    const isEmphasis = style?.color === mainLyricStyle?.color && style?.fontSize === mainLyricStyle?.fontSize;
+    const sizeRatio = (style?.fontSize ?? 1) / (mainLyricStyle?.fontSize ?? 1);
+    const isEmphasis = style?.color === mainLyricStyle?.color && Math.abs(sizeRatio - 1) < MAX_EMPHASIS_SIZE_DIFFERENCE;
     return (
       !isChordKey(key) && (isEmphasis || countRows(sungRows, key) >= countRows(textRows, key) * MIN_SUNG_ROW_SHARE)
     );

@@ -9,7 +9,7 @@ import {
   type LabelPrefix,
 } from './sectionLabel';
 
-const VERSE_NUMBER_PATTERN = /^\s*(\d{1,2})(?:([.)]{1,2})\s*|\s+)(?=[^\s\d.)/x×-])/;
+const VERSE_NUMBER_PATTERN = /^\s*(\d{1,2})(?:([.)]{1,2})\s*|\s+)(?=[^\s\d.)/x×-]|\/:)/;
 const LEADING_WORDS_PATTERN = /^\s*(\S+)(?: (\S+))?(?=\s+\S)/;
 const MAX_ALIGNMENT_ERROR = 0.5;
 

@@ -44,7 +44,7 @@ function splitTitleRow(titleRow: ClassifiedRow): { text: string; credit: string 
   const end = smallIndex < 0 ? text.length : smallIndex;
   const [title = '', ...others] = text.slice(start, end).trim().split(/ {5,}/);
   return {
-    text: title.replace(/[ -]+$/, ''),
+    text: title.replace(/^(?:#\d+|\d+\.\d+) +|[ -]+$| Chords$/g, ''),
     credit: [...others, text.slice(end)]
       .join(' ')
       .replace(/^[ –-]+/, '')
@@ -100,8 +100,8 @@ export function findTitle(rows: ClassifiedRow[], styles: SongStyles): Title | nu
 
   const startIndex = rows.indexOf(titleRow);
   // A song number looks like a verse number, but a verse goes on in the next row.
-  if (titleRow.leadingLabel && !isLarge && rows[startIndex + 1]?.kind !== 'blank') return null;
   const isStyled = isLarge || !styles.lyricKeys.has(titleRow.styleKey);
+  if (titleRow.leadingLabel && !isStyled && rows[startIndex + 1]?.kind !== 'blank') return null;
   if (!isStyled && !isPlainTitle(rows, startIndex)) return null;
   const title = { ...splitTitleRow(titleRow), startIndex, endIndex: startIndex + 1, isStyled };
   return isLarge ? addWrappedRow(title, rows) : title;

@@ -72,9 +72,22 @@ function removeHeader(band: Band, em: number): Band {
   return filterBand(band, ({ y }) => y > top);
 }
 
+/** Where a page draws the left column, the right one, and then more at the left below both, that part comes last. */
+function removeLaterRows(band: Band): Band {
+  const { left, right } = band;
+  const bottom = right.at(-1)?.y ?? Infinity;
+  const rightDrawStart = right.reduce((index, { drawIndex }) => Math.min(index, drawIndex), Infinity);
+  const isLater = ({ drawIndex }: Segment) => drawIndex > rightDrawStart;
+  const laterIndex = left.findIndex(isLater);
+  const laterRows = laterIndex < 0 ? [] : left.slice(laterIndex);
+  return laterRows.length > 0 && laterRows.every((segment) => isLater(segment) && segment.y > bottom)
+    ? { left: left.slice(0, laterIndex), right }
+    : band;
+}
+
 /** Lists the parts of the page in which a gutter at `gutterX` has text on both sides. `segments` run from the top. */
 export function findBands(segments: ColumnSegment[], gutterX: number, em: number): Band[] {
   return cutIntoBands(segments, gutterX)
     .filter(({ left, right }) => left.length >= MIN_LYRIC_COUNT && right.length > 0)
-    .map((band) => removeHeader(band, em));
+    .map((band) => removeLaterRows(removeHeader(band, em)));
 }

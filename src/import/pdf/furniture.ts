@@ -21,6 +21,7 @@ const MIN_OFFSET_FOOTER_X_SHARE = 0.3;
 const PAGE_NUMBER_PATTERN = /^[-–— ]*\d{1,3}[-–— ]*$/;
 const PAGE_LABEL_PATTERN =
   /^(?:(?:page|p[aá]gina|pág|pag|seite|p)[.:]? ?\d{1,3}(?: ?(?:\/|of|de|di|von|sur) ?\d{1,3})?|\d{1,3} (?:of|de|di|von|sur) \d{1,3})$/i;
+const NUMBERED_HEADER_PATTERN = /\b(?:[Pp]age|Seite|[Pp]ágina) (?:\d{1,3}|[A-Z])$/;
 /** What browsers print in the margins: the address, the date and `1/2`. */
 const PRINT_STAMP_PATTERN = /^(?:https?:|file:|www\.)\S+$|^\d{1,4}[./-]\d{1,2}[./-]\d{1,4}\b/;
 
@@ -73,7 +74,9 @@ function isPageStamp(
   { text, isFooter, isOutermost, isSetApart, pageIndex }: MarginSegment,
   pageCount: number,
 ): boolean {
-  if (PAGE_LABEL_PATTERN.test(text)) return true;
+  // On the first page such a header may hold the title.
+  if (PAGE_LABEL_PATTERN.test(text) || (isOutermost && pageIndex > 0 && NUMBERED_HEADER_PATTERN.test(text)))
+    return true;
   if (PAGE_NUMBER_PATTERN.test(text)) return isOutermost && (isFooter || isSetApart);
   return isOutermost && (PRINT_STAMP_PATTERN.test(text) || text === `${pageIndex + 1}/${pageCount}`);
 }

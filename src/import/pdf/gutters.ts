@@ -6,6 +6,7 @@ const MIN_COLUMN_WIDTH_EM = 8;
 const MAX_GUTTER_CANDIDATE_COUNT = 16;
 const MAX_INDENT_EM = 4;
 const MAX_START_OFFSET_EM = 2;
+const MIN_CHORD_COLUMN_RATIO = 2;
 /** Headers and labels may be drawn out of turn. */
 const DRAW_ORDER_OUTLIER_SHARE = 0.1;
 /** Without the evidence of the drawing order, columns need this gutter, or else this many aligned lyric rows. */
@@ -57,11 +58,24 @@ function holdsSongText({ left, right }: Band, rowStarts: ColumnSegment[], em: nu
   );
 }
 
+/** Some songbooks print the chords of each line to its right. They belong to that row. */
+function isChordColumn({ left, right }: Band): boolean {
+  const countRole = (side: ColumnSegment[], role: ColumnSegment['role']) =>
+    countWhere(side, (segment) => segment.role === role);
+  const chordCount = countRole(right, 'chords');
+  return (
+    chordCount >= MIN_LYRIC_COUNT &&
+    countRole(right, 'lyric') < countRole(left, 'lyric') / 2 &&
+    chordCount > MIN_CHORD_COLUMN_RATIO * Math.max(countRole(right, 'lyric'), countRole(left, 'chords'))
+  );
+}
+
 /** Scores the evidence that `band` holds two columns. Zero means that it does not. */
 function scoreBand(band: Band, gutterX: number, em: number): number {
   const { left, right } = band;
   const startsInUpperHalf = (right[0]?.y ?? Infinity) <= ((left[0]?.y ?? 0) + (left.at(-1)?.y ?? 0)) / 2;
-  if (!startsInUpperHalf || countWhere(left, ({ role }) => role === 'lyric') < MIN_LYRIC_COUNT) return 0;
+  if (!startsInUpperHalf || isChordColumn(band) || countWhere(left, ({ role }) => role === 'lyric') < MIN_LYRIC_COUNT)
+    return 0;
   const rowStarts = right.filter((segment) => segment.role !== 'chords' && segment.left < gutterX + MAX_INDENT_EM * em);
   const leftEnd = left.reduce((x, segment) => (segment.right <= gutterX ? Math.max(x, segment.right) : x), 0);
   const gutterWidthEm = (gutterX - leftEnd) / em;

@@ -20,6 +20,10 @@ function createPageRows({ words, width }: WordPage, bodyFontSize: number, isChor
   return blocks.flatMap((block, index) => createRows(block, rightEdges[index]));
 }
 
+function getHeading([firstRow]: Row[]): string | undefined {
+  return firstRow?.text.replace(/^[\d.) ]+/, '').split('  ')[0];
+}
+
 function importTextPages(glyphPages: GlyphPage[], sourceFileName: string): ImportResult {
   const pages: WordPage[] = [];
   const unreadablePageNumbers: number[] = [];
@@ -37,8 +41,9 @@ function importTextPages(glyphPages: GlyphPage[], sourceFileName: string): Impor
   }));
   const songPages = removeFurniture(pagesWithoutDiagrams, bodyFontSize, isChordWord);
   const rowsByPage = songPages.map((page) => createPageRows(page, bodyFontSize, isChordWord));
-  const songs = splitSongs(rowsByPage, isChordWord)
-    .map((rows) => importRows(rows, sourceFileName))
+  const rowsBySong = splitSongs(rowsByPage, isChordWord);
+  const songs = rowsBySong
+    .map((rows) => importRows(rows, sourceFileName, rowsBySong.length > 1 ? { heading: getHeading(rows) } : {}))
     .filter(({ content }) => content.lines.length > 0);
   return songs.length > 0 ? { ok: true, songs, unreadablePageNumbers } : { ok: false, failure: 'noReadableText' };
 }

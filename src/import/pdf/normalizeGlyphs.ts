@@ -1,5 +1,6 @@
 import type { Glyph, GlyphFont } from './glyph';
 import { findMislabeledSpace } from './mislabeledSpaces';
+import { decodeT1Character, TYPE3_FONT_NAME } from './texEncoding';
 
 /** Stands for a character that the PDF does not map to Unicode. */
 export const UNREADABLE_TEXT = '\ufffd';
@@ -8,10 +9,11 @@ export const PICTOGRAM_TEXT = '●';
 
 const PICTOGRAM_FONT_PATTERN =
   /dingbat|wingding|webding|awesome|icons|fretboard|ukechord|chordette|GCEA|ForChordPro|ChordProSymbols/i;
-const TEX_MATH_FONT_PATTERN = /^(?:CMMI|LMMathItalic)/;
-const TEX_MATH_TEXTS: Partial<Record<string, string>> = { '[': '♭', ']': '♯' };
-/** TeX's text encodings put ligatures on control codes. Its bitmap fonts have no other mapping. */
-const TEX_LIGATURES: Partial<Record<string, string>> = { '\x1b': 'ff', '\x1c': 'fi', '\x1d': 'fl', '\x1e': 'ffi' };
+/** TeX's math and music fonts have their accidentals on other characters. */
+const TEX_ACCIDENTALS: [RegExp, Partial<Record<string, string>>][] = [
+  [/^(?:CMMI|LMMathItalic)/, { '[': '♭', ']': '♯' }],
+  [/musix/i, { '2': '♭', '4': '♯' }],
+];
 /** Word processors' fonts map these two Calibri ligatures to unrelated letters. */
 const CALIBRI_LIGATURES: Partial<Record<string, string>> = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', Ō: 'ft', ƞ: 'tf' };
 const COMBINING_ACCENTS: Partial<Record<string, string>> = {
@@ -33,13 +35,13 @@ const COMBINING_ACCENTS: Partial<Record<string, string>> = {
 };
 const MAX_ACCENT_RISE_EM = 0.5;
 
-function normalizeText(glyph: Glyph): string {
-  const { text, font } = glyph;
+function normalizeText({ text: sourceText, font }: Glyph, isTexPage: boolean): string {
+  const text = isTexPage && font.name === TYPE3_FONT_NAME ? decodeT1Character(sourceText) : sourceText;
   if (/^\s+$/.test(text)) return ' ';
   if (PICTOGRAM_FONT_PATTERN.test(font.name)) return PICTOGRAM_TEXT;
-  if (TEX_MATH_FONT_PATTERN.test(font.name)) return TEX_MATH_TEXTS[text] ?? text;
-  const ligature = /^(?:Calibri|Carlito)/.test(font.name) ? CALIBRI_LIGATURES[text] : TEX_LIGATURES[text];
-  return (ligature ?? text)
+  const accidental = TEX_ACCIDENTALS.find(([fontPattern]) => fontPattern.test(font.name))?.[1][text];
+  const ligature = /^(?:Calibri|Carlito)/.test(font.name) ? CALIBRI_LIGATURES[text] : undefined;
+  return (accidental ?? ligature ?? text)
     .replace(/[\ufb00-\ufb06\u2f00-\u2fdf]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u00ad\u2010\u2011]/g, '-')
     .replace(/\p{Cf}/gu, '')
@@ -71,6 +73,8 @@ interface Character {
 
 /** Returns the character of each glyph. */
 function readCharacters(glyphs: Glyph[]): Character[] {
+  // TeX draws no space characters.
+  const isTexPage = !glyphs.some(({ text }) => text === ' ');
   const charactersByFont = new Map<GlyphFont, Map<string, Character>>();
   let font: GlyphFont | undefined;
   let fontCharacters = new Map<string, Character>();
@@ -82,7 +86,7 @@ function readCharacters(glyphs: Glyph[]): Character[] {
     }
     let character = fontCharacters.get(glyph.text);
     if (!character) {
-      const text = normalizeText(glyph);
+      const text = normalizeText(glyph, isTexPage);
       character = { sample: glyph, count: 0, text, accent: isCombiningMark(text) ? text : COMBINING_ACCENTS[text] };
       fontCharacters.set(glyph.text, character);
     }

@@ -3,6 +3,7 @@ import { getRowStyle, type Row } from '../lines/row';
 import { parseLabelPrefix, parseSectionLabel } from '../lines/sectionLabel';
 import { countWhere, findMaximum, getQuantile, groupBy } from '../lines/statistics';
 import { BRACKETED_CHORD_PATTERN, type ChordWordTest } from './chordWords';
+import { findNumberedTitles } from './numberedTitles';
 
 export interface DocumentRow {
   row: Row;
@@ -81,7 +82,7 @@ function findPageHeading(rows: DocumentRow[], startIndex: number): number | unde
   return isHeading && !hasChordsAbove && canBeTitle(heading) ? startIndex + heading.pageRowIndex : undefined;
 }
 
-/** Finds the rows that look like the first song's title, by their index. */
+/** Finds the rows that look like the first song's title or continue its numbering, by their index. */
 export function findTitleIndexes(rows: DocumentRow[]): Set<number> {
   const countCharacters = (typefaceRows: DocumentRow[]) =>
     typefaceRows.reduce((count, { letterCount }) => count + letterCount, 0);
@@ -93,8 +94,15 @@ export function findTitleIndexes(rows: DocumentRow[]): Set<number> {
   const firstTitle = findFirstTitle(rows, isSungRow);
   const hasKeyBelow = (index: number) =>
     rows.slice(index, index + MAX_HEADER_ROW_COUNT).some(({ row }) => parseMetadataRow(row.text)?.fields.key);
+  const numberedTitles = new Set(
+    findNumberedTitles(
+      rows.map(({ row }) => row),
+      (bodyRow?.fontSize ?? 0) * TITLE_MIN_SIZE_RATIO,
+    ),
+  );
   const titleIndexes = new Set<number>();
   rows.forEach((row, index) => {
+    if (numberedTitles.has(row.row)) titleIndexes.add(index);
     if (row.pageRowIndex === 0) {
       const headingIndex = findPageHeading(rows, index);
       if (headingIndex !== undefined) titleIndexes.add(headingIndex);

@@ -1,0 +1,40 @@
+import { getRowStyle, getStyleKey, type CharacterBox, type Row } from '../lines/row';
+import { parseSectionLabel } from '../lines/sectionLabel';
+import { countWhere, groupBy } from '../lines/statistics';
+
+const SONG_NUMBER_PATTERN = /^#?(\d{1,4})(?:\.\d+)?([.)]?) +\S/;
+/** More than a song has verses. */
+const MIN_BOLD_TITLE_COUNT = 8;
+const MIN_RISING_SHARE = 0.85;
+
+interface NumberedRow {
+  row: Row;
+  number: number;
+  punctuation: string;
+  /** The first letter after the number. */
+  box: CharacterBox;
+  /** Whether the next row has the same style, as the second line of a verse does. */
+  isContinued: boolean;
+}
+
+function readNumberedRow(row: Row, nextRow: Row | undefined): NumberedRow[] {
+  const [, digits, punctuation = ''] = SONG_NUMBER_PATTERN.exec(row.text) ?? [];
+  const box = digits === undefined ? undefined : row.boxes?.[row.text.search(/\p{L}{2}/u)];
+  if (!box || parseSectionLabel(row.text) !== null) return [];
+  const isContinued = nextRow !== undefined && getRowStyle(nextRow).styleKey === getStyleKey(box);
+  return [{ row, number: Number(digits), punctuation, box, isContinued }];
+}
+
+/** Finds the titles that start with a song number: large ones that stand alone, or a long rising series in bold. */
+export function findNumberedTitles(rows: Row[], minLargeSize: number): Row[] {
+  const numberedRows = rows.flatMap((row, index) => readNumberedRow(row, rows[index + 1]));
+  const groups = groupBy(numberedRows, ({ box, punctuation }) => getStyleKey(box) + punctuation);
+  return [...groups.values()].flatMap((group) => {
+    const { fontSize, font } = (group[0] as NumberedRow).box;
+    const standsAlone = countWhere(group, ({ isContinued }) => isContinued) < group.length / 2;
+    const risingCount = countWhere(group, ({ number }, index) => number > (group[index - 1]?.number ?? -1));
+    const isLarge = fontSize >= minLargeSize && group.length > 1 && standsAlone;
+    const isBoldSeries = font.isBold && risingCount >= Math.max(MIN_BOLD_TITLE_COUNT, group.length * MIN_RISING_SHARE);
+    return isLarge || isBoldSeries ? group.map(({ row }) => row) : [];
+  });
+}
