@@ -20,3 +20,7 @@ test('a song without chords is in C', () => {
 test('secondary dominants do not turn a major song into its relative minor', () => {
   expect(formatKey(detectKey('E A B7 E G# C#m G# C#m A F#m B7 E'.split(' ').map(parseChord)))).toBe('E');
 });
+
+test('a song that starts and ends on its IV chord is not in the key of that chord', () => {
+  expect(formatKey(detectKey('F C/E F G C F Am G C G C F'.split(' ').map(parseChord)))).toBe('C');
+});

@@ -27,12 +27,15 @@ const BORROWED_QUALITIES: QualitiesByRoot = {
 const THIRDLESS_QUALITIES: ChordQuality[] = ['sus2', 'sus4', 'power'];
 
 // A key scores 1 if every chord is diatonic. The other weights are relative to that.
-const BORROWED_WEIGHT = 0.5;
+
 const TONIC_WEIGHT = 0.5;
 const FIRST_CHORD_BONUS = 0.15;
 const LAST_CHORD_BONUS = 0.1;
 /** Relative keys share their chords, and most songs are in the major one. */
 const MAJOR_MODE_BONUS = 0.1;
+/** A song that dwells on its IV chord resembles the key of that chord, but lacks that key's own IV. */
+const SUBDOMINANT_BONUS = 0.05;
+const SUBDOMINANT_SEMITONES = 5;
 
 /** One of a song's distinct chords. */
 interface ChordUsage {
@@ -85,9 +88,13 @@ function scoreKey(usages: ChordUsage[], key: Key): number {
     const role = getRole(usage, tonicPitchClass, key.mode);
     if (role === 'tonic') score += usage.share * (1 + TONIC_WEIGHT) + usage.boundaryBonus;
     else if (role === 'diatonic') score += usage.share;
-    else if (role === 'borrowed') score += usage.share * BORROWED_WEIGHT;
   }
-  return score;
+  const hasSubdominant = usages.some(
+    (usage) =>
+      toPitchClass(usage.pitchClass - tonicPitchClass) === SUBDOMINANT_SEMITONES &&
+      getRole(usage, tonicPitchClass, key.mode) === 'diatonic',
+  );
+  return hasSubdominant ? score + SUBDOMINANT_BONUS : score;
 }
 
 /** Returns the candidate that `chords` fit best. A tie goes to the earlier candidate. */

@@ -63,6 +63,26 @@ describe('chord rows', () => {
     expect(listTokens('G     Am7(addD)\nlift the lamp').filter(isUnrecognizedToken)).toEqual(['Am7(addD)']);
   });
 
+  test('a repeat count under a chord row is a comment', () => {
+    expect(importBody('G C D\nx4')).toEqual(['[G] [C] [D]', '{comment: x4}']);
+  });
+
+  test('a grid is not merged with the remark below it', () => {
+    expect(importBody('| G C |\n(Lick 1)')).toEqual(['[|] [G] [C] [|]', '(Lick 1)']);
+  });
+
+  test('a chord after a glued bar line lands on the letter under the bar line', () => {
+    expect(importBody('     |G\nlift lamps')).toEqual(['lift [|][G]lamps']);
+  });
+
+  test('chords in a column beside short lyrics follow their lyric', () => {
+    expect(importBody('lift it     D A h G\nover the water     h Fis7\ncarry us home     D')).toEqual([
+      'lift it [D] [A] [Bm] [G]',
+      'over the water [Bm] [F#7]',
+      'carry us home [D]',
+    ]);
+  });
+
   test('an intro is not merged with the lyric after it', () => {
     expect(importBody('Intro: G C\nlift the lamp')).toEqual(['[Intro:] [G] [C]', 'lift the lamp']);
   });
@@ -126,6 +146,8 @@ describe('sections', () => {
     ['Couplet 2', 'Couplet 2'],
     ['2. Strophe', '2. Strophe'],
     ['Ritornello:', 'Ritornello'],
+    ['2Verse 1', 'Verse 1'],
+    ['[Form A]', 'Form A'],
   ])('"%s" is the section "%s"', (row, label) => {
     expect(importBody(`${row}\nG\nlift`)).toEqual([`{section: ${label}}`, '[G]lift']);
   });
@@ -133,6 +155,7 @@ describe('sections', () => {
   test.each([
     ['        G\nChorus: lift', 'Chorus'],
     ['   G\n2. lift', 'Verse 2'],
+    ['    G\nR1: lift', 'R1'],
   ])('the label on the lyric row of %j starts a section', (text, label) => {
     expect(importBody(text)).toEqual([`{section: ${label}}`, '[G]lift']);
   });
@@ -164,6 +187,8 @@ describe('header', () => {
     ['Tonalità Mi-', { originalKey: 'Em' }],
     ['Capo 3rd fret', { originalCapo: 3 }],
     ['Capo: IV', { originalCapo: 4 }],
+    ['E Minor', { originalKey: 'Em' }],
+    ['Capo: no capo', { originalCapo: 0 }],
     ['Capo 40', { originalCapo: 0 }],
     ['© Public Domain', { copyright: '© Public Domain' }],
   ])('"%s" under the title gives %j', (row, fields) => {

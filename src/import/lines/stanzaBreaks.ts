@@ -28,17 +28,22 @@ function getTransition(previous: ClassifiedRow | undefined, current: ClassifiedR
 /** Each pair of row kinds has its own usual gap, because some layouts reserve a chord row above every lyric. */
 function findGapBreaks(rows: ClassifiedRow[]): boolean[] {
   const transitions = rows.map((row, index) => getTransition(rows[index - 1], row));
-  function getUsualGap(transition: Transition, quantile: number, minSampleCount: number): number | undefined {
+  function getUsualGap(transition: Transition, minSampleCount: number): number | undefined {
     const gaps = rows.flatMap(({ row }, index) => (transitions[index] === transition ? (row.gapAbove ?? []) : []));
-    return gaps.length >= minSampleCount ? getQuantile(gaps, quantile) : undefined;
+    return gaps.length >= minSampleCount ? getQuantile(gaps, USUAL_GAP_QUANTILE) : undefined;
   }
-  const chordsToLyric = getUsualGap('chordsToLyric', 0.5, 1);
-  const lyricToLyric = getUsualGap('lyricToLyric', USUAL_GAP_QUANTILE, chordsToLyric ? MIN_SAMPLE_COUNT : 1);
-  const lyricToChords = getUsualGap('lyricToChords', USUAL_GAP_QUANTILE, 2) ?? lyricToLyric;
+  const chordsToLyric = getUsualGap('chordsToLyric', 1);
+  // A single pair of rows does not show whether a wide gap is usual.
+  const repeatedChordsToLyric = getUsualGap('chordsToLyric', 2);
+  const lyricToLyric = getUsualGap('lyricToLyric', chordsToLyric ? MIN_SAMPLE_COUNT : 1);
+  const lyricToChords = getUsualGap('lyricToChords', 2) ?? lyricToLyric;
   return rows.map(({ row: { gapAbove = 0 }, style }, index) => {
     const fontSize = style?.fontSize ?? 0;
     if (transitions[index] === 'chordsToLyric') {
-      return gapAbove > Math.max(fontSize, chordsToLyric ?? 0) * MIN_DETACHED_CHORD_GAP_RATIO;
+      return (
+        gapAbove >
+        Math.max(fontSize, repeatedChordsToLyric ?? fontSize * DEFAULT_LINE_SPACING_EM) * MIN_DETACHED_CHORD_GAP_RATIO
+      );
     }
     const isLyricPair = transitions[index] === 'lyricToLyric';
     const isAbout = (a = NaN, b = NaN) => Math.abs(a - b) < fontSize * GAP_TOLERANCE_EM;

@@ -61,6 +61,11 @@ test('a line that overruns the gutter stays in its column', async () => {
   expect(removeBreaks(lines)).toEqual([...left, ...SECOND]);
 });
 
+test('rows below both columns that are drawn last are read last', async () => {
+  const runs = [...layOutChords(FIRST), ...layOutChords(SECOND, { x: 300 }), ...layOutChords(THIRD, { y: 260 })];
+  expect(removeBreaks(await importLines(runs))).toEqual([...FIRST, ...SECOND, ...THIRD]);
+});
+
 test('a right column with only an outro is a column', async () => {
   const lines = await importLines([...layOutChords(FIRST), ...layOutText('Outro\nG  C  G', { x: 300, y: 120 })]);
   expect(removeBreaks(lines)).toEqual([...FIRST, '{section: Outro}', '[G] [C] [G]']);

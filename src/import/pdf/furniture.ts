@@ -19,7 +19,8 @@ const MIN_CHORD_WORD_SHARE = 0.4;
 /** A row that starts this far across the page is centered or right-aligned. */
 const MIN_OFFSET_FOOTER_X_SHARE = 0.3;
 const PAGE_NUMBER_PATTERN = /^[-–— ]*\d{1,3}[-–— ]*$/;
-const PAGE_LABEL_PATTERN =
+/** `Page 2 of 3` is furniture wherever it stands. */
+export const PAGE_LABEL_PATTERN =
   /^(?:(?:page|p[aá]gina|pág|pag|seite|p)[.:]? ?\d{1,3}(?: ?(?:\/|of|de|di|von|sur) ?\d{1,3})?|\d{1,3} (?:of|de|di|von|sur) \d{1,3})$/i;
 const NUMBERED_HEADER_PATTERN = /\b(?:[Pp]age|Seite|[Pp]ágina) (?:\d{1,3}|[A-Z])$/;
 /** What browsers print in the margins: the address, the date and `1/2`. */

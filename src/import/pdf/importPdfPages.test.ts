@@ -113,6 +113,17 @@ describe('songbooks', () => {
     ]);
   });
 
+  test('numbered titles under a larger chapter heading start the songs', async () => {
+    const runs = [
+      { text: 'Shanties', x: 50, y: 60, size: 30 },
+      createTitleRun('1.  Harbor Song', { y: 100 }),
+      ...layOutChords(VERSE, { y: 130 }),
+      createTitleRun('2.  Rain Song', { y: 300 }),
+      ...layOutChords(CHORUS, { y: 330 }),
+    ];
+    expect(listTitles(await importGeneratedPdf([{ runs }]))).toEqual(['Harbor Song', 'Rain Song']);
+  });
+
   test('the cover and the contents are dropped', async () => {
     const cover = { runs: [{ text: 'Songs of the Coast', x: 100, y: 300, size: 36 }] };
     const contents = createSongPage('Contents', ['Harbor Song ..... 3', 'Rain Song ..... 4', 'Gull Song ..... 5']);

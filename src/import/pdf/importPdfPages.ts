@@ -5,7 +5,7 @@ import { createChordWordTest, type ChordWordTest } from './chordWords';
 import { estimateRightEdges, splitIntoBlocks } from './columns';
 import { removeDiagrams } from './diagrams';
 import { importEngravedPages } from './engraved/importEngravedPages';
-import { removeFurniture } from './furniture';
+import { PAGE_LABEL_PATTERN, removeFurniture } from './furniture';
 import type { GlyphPage } from './glyph';
 import { normalizeGlyphs } from './normalizeGlyphs';
 import { isReadable } from './readability';
@@ -17,7 +17,9 @@ import { findWords, getBodyFontSize, type WordPage } from './words';
 function createPageRows({ words, width }: WordPage, bodyFontSize: number, isChordWord: ChordWordTest): Row[] {
   const blocks = splitIntoBlocks(words, bodyFontSize, isChordWord);
   const rightEdges = estimateRightEdges(blocks, width, bodyFontSize);
-  return blocks.flatMap((block, index) => createRows(block, rightEdges[index]));
+  return blocks
+    .flatMap((block, index) => createRows(block, rightEdges[index]))
+    .filter(({ text }) => !PAGE_LABEL_PATTERN.test(text));
 }
 
 function getHeading([firstRow]: Row[]): string | undefined {

@@ -18,6 +18,34 @@ test('a chord that is aligned with spaces lands on the letter under its left edg
   expect(await importLines([{ text: `${padding}C`, x: 50, y: 120 }, LYRIC_RUN])).toEqual(['Lift the [C]lantern']);
 });
 
+test('chords that are centered over their words land on the first letters', async () => {
+  const runs = [
+    ['G', '', 'Lift'],
+    ['C', 'Lift the ', 'lantern'],
+    ['D7', 'Lift the lantern ', 'homeward'],
+  ].map(([text, before, word]) => ({
+    text,
+    x: 50 + measureText(before) + (measureText(word) - measureText(text)) / 2,
+    y: 120,
+  }));
+  expect(await importLines([...runs, { ...LYRIC_RUN, text: 'Lift the lantern homeward' }])).toEqual([
+    '[G]Lift the [C]lantern [D7]homeward',
+  ]);
+});
+
+test('the letters of a TeX bitmap font are decoded', () => {
+  expect(
+    importGlyphLines([
+      { texts: ['G'], y: 120 },
+      { texts: [...'ve£er'], y: 135, fontName: 'Type3' },
+    ]),
+  ).toEqual(['[G]večer']);
+});
+
+test('a chord row far above a stanza without chords is a line of its own', async () => {
+  expect(await importLines([{ text: 'G  C', x: 50, y: 95 }, LYRIC_RUN])).toEqual(['[G] [C]', '', 'Lift the lantern']);
+});
+
 test('a chord left of the first word stays before it', async () => {
   const [line] = await importLines([{ text: 'G', x: 30, y: 120 }, LYRIC_RUN]);
   expect(line).toMatch(/^\[G\] +Lift the lantern$/);
@@ -126,6 +154,7 @@ test.each([
   ['CMMI10', '['],
   ['Bravura', '\ue260'],
   ['Opus', 'b'],
+  ['TeXMUSIX11-Regular', '2'],
 ])('the flat sign of the font %s is a flat', (fontName, sign) => {
   const runs = [
     { texts: ['B'], y: 120 },
