@@ -9,16 +9,17 @@ const KEY_COUNT = 12;
 const SIZE = 144;
 const THICKNESS = 28;
 const GAP = 3;
+const ICON_SIZE_RATIO = 0.28;
 const RADIUS = (SIZE - THICKNESS) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const ARC_DEGREES = 360 / KEY_COUNT;
 
 /** The app's emblem: the twelve key colors around `icon`. */
-export function KeyRing({ icon }: { icon: LucideIcon }) {
+export function KeyRing({ icon, size = SIZE }: { icon: LucideIcon; size?: number }) {
   const { scheme } = useTheme();
   return (
-    <View aria-hidden style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
+      <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
         {Array.from({ length: KEY_COUNT }, (_, circleIndex) => (
           <Circle
             key={circleIndex}
@@ -33,11 +34,11 @@ export function KeyRing({ icon }: { icon: LucideIcon }) {
           />
         ))}
       </Svg>
-      <Icon icon={icon} size={40} />
+      <Icon icon={icon} size={size * ICON_SIZE_RATIO} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -56,7 +56,7 @@ const useStyles = createStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 10,
+    paddingHorizontal: 4,
     borderRadius: RADII.control - THUMB_INSET,
   },
   selectedThumb: { backgroundColor: colors.controlSelected, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },

@@ -58,7 +58,7 @@ test('acceptance check 3: an image-only PDF has no readable text and creates no 
   const app = await renderApp();
   await importPdfFiles(app, await createChartPdf('scan.pdf', null));
   expect(screen.getByText('This PDF has no readable text')).toBeOnTheScreen();
-  await pressControl('Back to Library');
+  await pressControl('Back to library');
   expect(app.getPathname()).toBe('/');
   expect(await readSavedSongs(app)).toEqual([]);
 });

@@ -269,7 +269,7 @@ describe('screen', () => {
 
   test('a deleted song leads back to the library', async () => {
     const app = await renderApp({ initialUrl: '/song/deleted' });
-    await pressControl('Go to the library');
+    await pressControl('Back to library');
     expect(app.getPathname()).toBe('/');
   });
 });

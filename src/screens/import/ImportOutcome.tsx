@@ -15,7 +15,7 @@ interface ImportOutcomeProps {
 }
 
 /** One song goes on to Review, one refused file gets its message, and anything more is listed to pick from. */
-export function ImportOutcome({ outcomes, closeTitle = 'Back to Library' }: ImportOutcomeProps) {
+export function ImportOutcome({ outcomes, closeTitle = 'Back to library' }: ImportOutcomeProps) {
   const outcome = outcomes.length === 1 ? outcomes[0] : undefined;
   if (outcome && !outcome.result.ok) {
     return (

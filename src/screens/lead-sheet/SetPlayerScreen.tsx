@@ -4,11 +4,11 @@ import { Button } from '../../components/Button';
 import { MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
 import { navigateBack, StackHeader } from '../../components/StackHeader';
+import { UnavailableView } from '../../components/UnavailableView';
 import { useSetlist, useUpdateEntryKey } from '../../hooks/setlists';
 import { useSong } from '../../hooks/songs';
 import type { SetlistWithSongs } from '../../song/setlist';
 import { LeadSheet } from './LeadSheet';
-import { UnavailableSheet } from './UnavailableSheet';
 import { useKeepAwake } from './useKeepAwake';
 import { useSetPosition } from './useSetPosition';
 import { useStageMode } from './useStageMode';
@@ -20,7 +20,7 @@ export function SetPlayerScreen() {
   useKeepAwake();
   return (
     <Screen isWide>
-      {!setlist && <UnavailableSheet subject="setlist" query={query} />}
+      {!setlist && <UnavailableView subject="setlist" query={query} />}
       {setlist && (setlist.entries.length === 0 ? <EmptySet name={setlist.name} /> : <SetPlayer setlist={setlist} />)}
     </Screen>
   );
@@ -43,7 +43,7 @@ function SetPlayer({ setlist }: { setlist: SetlistWithSongs }) {
   const query = useSong(entry.songId);
   const updateEntryKey = useUpdateEntryKey(setlist.id);
   const stageMode = useStageMode();
-  if (!query.data) return <UnavailableSheet subject="song" query={query} />;
+  if (!query.data) return <UnavailableView subject="song" query={query} />;
   return (
     <LeadSheet
       key={entry.id}

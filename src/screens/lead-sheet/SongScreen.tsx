@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Screen } from '../../components/Screen';
+import { UnavailableView } from '../../components/UnavailableView';
 import { useSong, useUpdateSongView } from '../../hooks/songs';
 import { LeadSheet } from './LeadSheet';
-import { UnavailableSheet } from './UnavailableSheet';
 import { useKeepAwake } from './useKeepAwake';
 import { useStageMode } from './useStageMode';
 
@@ -17,7 +17,7 @@ export function SongScreen() {
       {query.data ? (
         <LeadSheet key={id} song={query.data} stageMode={stageMode} onKeyChange={updateView} />
       ) : (
-        <UnavailableSheet subject="song" query={query} />
+        <UnavailableView subject="song" query={query} />
       )}
     </Screen>
   );

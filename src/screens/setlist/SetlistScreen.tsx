@@ -9,11 +9,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { formatCount } from '../../components/formatCount';
 import { IconButton } from '../../components/IconButton';
-import { LoadErrorView } from '../../components/LoadErrorView';
-import { LoadingView } from '../../components/LoadingView';
 import { MessageView } from '../../components/MessageView';
 import { Screen } from '../../components/Screen';
-import { navigateBack, StackHeader } from '../../components/StackHeader';
+import { StackHeader } from '../../components/StackHeader';
+import { UnavailableView } from '../../components/UnavailableView';
 import { useSetlist } from '../../hooks/setlists';
 import type { SetlistWithSongs } from '../../song/setlist';
 import { SCREEN_MARGIN } from '../../theme/metrics';
@@ -22,20 +21,11 @@ import { SetlistMenu } from './SetlistMenu';
 
 export function SetlistScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: setlist, isError, refetch } = useSetlist(id);
-  if (setlist) return <SetlistEditor setlist={setlist} />;
+  const query = useSetlist(id);
+  if (query.data) return <SetlistEditor setlist={query.data} />;
   return (
     <Screen>
-      <StackHeader title="Setlist" />
-      {isError ? (
-        <LoadErrorView title="Couldn't load this setlist" onRetry={refetch} />
-      ) : setlist === null ? (
-        <MessageView icon={ListMusic} title="This setlist is gone" message="Its songs are still in your library.">
-          <Button title="Back to library" onPress={navigateBack} />
-        </MessageView>
-      ) : (
-        <LoadingView />
-      )}
+      <UnavailableView subject="setlist" query={query} />
     </Screen>
   );
 }
