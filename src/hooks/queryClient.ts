@@ -5,7 +5,6 @@ export const QUERY_KEYS = {
   settings: ['settings'],
   song: ['song'],
   songList: ['songList'],
-  songCount: ['songCount'],
   setlist: ['setlist'],
   setlistList: ['setlistList'],
   setlistNames: ['setlistNames'],

@@ -29,7 +29,7 @@ export function useSetlists() {
   return useQuery({ queryKey: QUERY_KEYS.setlistList, queryFn: () => listSetlists(store) });
 }
 
-export function setlistQuery(store: Store, id: string) {
+function setlistQuery(store: Store, id: string) {
   return queryOptions({
     queryKey: [...QUERY_KEYS.setlist, id],
     queryFn: () => getSetlist(store, id),

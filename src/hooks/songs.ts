@@ -12,7 +12,6 @@ import { searchSongs } from '../storage/searchSongs';
 import { replaceSongContent, updateSongContent } from '../storage/songContent';
 import { listSongs, type PageCursor, type SongListItem, type SongPage } from '../storage/songList';
 import {
-  countSongs,
   createSongs,
   deleteSong,
   findSongsByTitle,
@@ -50,11 +49,6 @@ export function useSongList(searchText = '') {
   });
 }
 
-export function useSongCount() {
-  const store = useStore();
-  return useQuery({ queryKey: QUERY_KEYS.songCount, queryFn: () => countSongs(store) });
-}
-
 export function songQuery(store: Store, id: string) {
   return queryOptions({ queryKey: [...QUERY_KEYS.song, id], queryFn: () => getSong(store, id) });
 }
@@ -72,7 +66,7 @@ export function useFindSongsByTitle() {
 
 /** `mutateAsync(contents)` resolves to the new songs. */
 export function useCreateSongs() {
-  return useStoreMutation(createSongs, [QUERY_KEYS.songList, QUERY_KEYS.songCount]);
+  return useStoreMutation(createSongs, [QUERY_KEYS.songList]);
 }
 
 function useContentMutation(saveContent: typeof updateSongContent) {
@@ -128,6 +122,6 @@ export function useDeleteSong() {
       await deleteSong(store, id);
       queryClient.setQueryData(songQuery(store, id).queryKey, null);
     },
-    [...SUMMARY_QUERY_KEYS, QUERY_KEYS.songCount, QUERY_KEYS.setlistList],
+    [...SUMMARY_QUERY_KEYS, QUERY_KEYS.setlistList],
   );
 }

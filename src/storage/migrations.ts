@@ -113,7 +113,7 @@ const ADD_BACKUP_STATE = `
   CREATE INDEX snapshot_songs_by_snapshot ON snapshot_songs (snapshot_id);`;
 
 /** The migration at index N leads from `user_version` N to N + 1. A released migration is never edited. */
-export const MIGRATIONS = [CREATE_LIBRARY, ADD_SETLISTS_AND_DISPLAY, ADD_BACKUP_STATE];
+const MIGRATIONS = [CREATE_LIBRARY, ADD_SETLISTS_AND_DISPLAY, ADD_BACKUP_STATE];
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 /** Applies the migrations after `version` in one transaction. */

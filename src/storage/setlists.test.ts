@@ -1,4 +1,4 @@
-import { addNumberedSongs, openTestStore } from '../../tests/support/testStore';
+import { addNumberedSongs, countSongs, openTestStore } from '../../tests/support/testStore';
 import {
   addSongToSetlist,
   createSetlist,
@@ -12,7 +12,7 @@ import {
   reorderSetlist,
   updateEntryKey,
 } from './setlists';
-import { countSongs, deleteSong, getSong, updateSongView } from './songs';
+import { deleteSong, getSong, updateSongView } from './songs';
 
 let store, songs, setlistId, entryIds;
 beforeEach(async () => {

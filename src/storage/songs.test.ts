@@ -1,16 +1,15 @@
-import { addNumberedSongs, addSong, createContent, openTestStore, readAllPages } from '../../tests/support/testStore';
+import {
+  addNumberedSongs,
+  addSong,
+  countSongs,
+  createContent,
+  openTestStore,
+  readAllPages,
+} from '../../tests/support/testStore';
 import { createTextLine } from '../song/line';
 import { updateSettings } from './settings';
 import { listSongs, PAGE_SONG_COUNT } from './songList';
-import {
-  countSongs,
-  createSongs,
-  deleteSong,
-  findSongsByTitle,
-  getSong,
-  getSongViewChanges,
-  updateSongView,
-} from './songs';
+import { createSongs, deleteSong, findSongsByTitle, getSong, getSongViewChanges, updateSongView } from './songs';
 
 let store;
 beforeEach(async () => {

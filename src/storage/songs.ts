@@ -3,7 +3,6 @@ import type { Song, SongContent, SongSummary } from '../song/song';
 import { foldText } from './foldText';
 import { readSettings } from './settings';
 import { readSong, SONG_SUMMARY_COLUMNS, writeSongFields, writeSongs } from './songRows';
-import { queryOne } from './sql';
 import type { Store } from './store';
 
 const VERSIONED_VIEW_FIELDS = ['transposeSteps', 'capo', 'chordFormat', 'notation'] as const;
@@ -69,11 +68,4 @@ export function findSongsByTitle(store: Store, title: string): Promise<SongSumma
       [foldText(title)],
     ),
   );
-}
-
-export function countSongs(store: Store): Promise<number> {
-  return store.read(async (database) => {
-    const { songCount } = await queryOne<{ songCount: number }>(database, 'SELECT count(*) AS songCount FROM songs');
-    return songCount;
-  });
 }

@@ -1,10 +1,9 @@
 import { openNodeDatabase } from '../../dev/node/openNodeDatabase';
 import { createTemporaryDatabasePath } from '../../tests/support/seedLibrary';
-import { addNumberedSongs, addSong, openTestStore, readLibrary } from '../../tests/support/testStore';
+import { addNumberedSongs, addSong, countSongs, openTestStore, readLibrary } from '../../tests/support/testStore';
 import { DEFAULT_SETTINGS } from '../song/settings';
 import { SCHEMA_VERSION } from './migrations';
 import { getSettings, updateSettings } from './settings';
-import { countSongs } from './songs';
 import { openStore } from './store';
 
 test('a new database has the default settings', async () => {

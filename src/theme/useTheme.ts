@@ -8,7 +8,7 @@ export interface Theme {
   colors: Colors;
 }
 
-export const THEMES: Record<ColorScheme, Theme> = {
+const THEMES: Record<ColorScheme, Theme> = {
   light: { scheme: 'light', colors: COLORS.light },
   dark: { scheme: 'dark', colors: COLORS.dark },
 };

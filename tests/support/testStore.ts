@@ -82,3 +82,7 @@ export function interceptWrites(database, beforeWrite) {
   };
   return { ...database, run: intercept(database.run), execute: intercept(database.execute) };
 }
+
+export async function countSongs(store) {
+  return (await store.read((database) => database.query('SELECT id FROM songs'))).length;
+}

@@ -56,7 +56,7 @@ export function isPrivateUse(text: string): boolean {
   return PRIVATE_USE_PATTERN.test(text);
 }
 
-export function decodeSymbolBlock(text: string): string {
+function decodeSymbolBlock(text: string): string {
   const code = text.charCodeAt(0);
   return code >= SYMBOL_BLOCK.start && code <= SYMBOL_BLOCK.end ? String.fromCharCode(code - SYMBOL_BLOCK.start) : text;
 }

@@ -18,7 +18,7 @@ export function getBlockPadding({ line, startsStanza }: Block, fontSize: number)
 }
 
 /** Exact for lyrics, chords and tablature. Labels and comments are proportional text, so theirs is an estimate. */
-export function measureBlock(block: Block, { displayToken, fontSize, width }: BlockLayout): number {
+function measureBlock(block: Block, { displayToken, fontSize, width }: BlockLayout): number {
   const { tokenHeight, lyricHeight, rowGap } = getSheetMetrics(fontSize);
   const { paddingTop, paddingBottom } = getBlockPadding(block, fontSize);
   let height = paddingTop + paddingBottom;
