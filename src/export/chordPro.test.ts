@@ -59,3 +59,21 @@ test('songs are separated by {new_song}', () => {
   const songs = ['One', 'Two'].map((title) => createExportedSong({ title, sheet: 'La' }));
   expect(formatChordProSongs(songs)).toContain('La\n\n{new_song}\n{title: Two}');
 });
+
+test.each([
+  ['R', 'chorus'],
+  ['Ref.', 'chorus'],
+  ['Rit. 2', 'chorus'],
+  ['Riff', 'verse'],
+])('the section %s is a %s', (label, expected) => {
+  expect(
+    format({
+      sheet: `# ${label}
+[G]Sing`,
+    }),
+  ).toContain(`{start_of_${expected}: ${label}}`);
+});
+
+test('a chord in a remark is exported in the key on screen', () => {
+  expect(format({ sheet: '[G]Sing [(or Em)]on' }, { transposeSteps: 2 })).toContain('[A]Sing [*(or F#m)]on');
+});

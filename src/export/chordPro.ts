@@ -24,8 +24,8 @@ function formatHeader(content: SongContent, options: DisplayOptions): string[] {
 
 /** A chord has English letters in every notation. Any other token is an annotation. */
 function formatBracketedToken(token: string, displayToken: DisplayToken): string {
-  const { chord } = displayToken(token);
-  return chord ? `[${formatChord(chord)}]` : `[*${escapeLyric(token)}]`;
+  const { chord, text } = displayToken(token);
+  return chord ? `[${formatChord(chord)}]` : `[*${escapeLyric(text)}]`;
 }
 
 function formatChordLyricLine({ text, chords }: Line, displayToken: DisplayToken): string {
@@ -57,7 +57,7 @@ function formatChordLine({ chords }: Line, displayToken: DisplayToken): string {
 }
 
 function getSectionEnvironment(label: string): string {
-  if (/^(chorus|refrain|coro|estribillo|refrão|ritornello)/i.test(label)) return 'chorus';
+  if (/^(chorus|refr|coro|estribillo|ritornello|(r|ref|rit)\.? ?\d*$)/i.test(label)) return 'chorus';
   return /^(bridge|puente|pont)/i.test(label) ? 'bridge' : 'verse';
 }
 

@@ -1,4 +1,4 @@
-import { parseChord, type Chord } from '../music/chord';
+import { formatChord, parseChord, type Chord } from '../music/chord';
 import { applyChordFormat, type ChordFormat } from '../music/chordFormat';
 import { requireKey, type AccidentalPreference } from '../music/key';
 import { formatChordInNotation, type Notation } from '../music/notation';
@@ -21,15 +21,26 @@ export interface DisplayedToken {
 
 export type DisplayToken = (storedToken: string) => DisplayedToken;
 
+/** A possible chord in a remark such as `(or Em7)`. A bare letter counts only after "or": `(part A)` names a section. */
+const REMARK_CHORD_PATTERN = /(?<=[( ])[A-G][^\s(),]+(?=[ ,)])|(?<=\bor )[A-G](?=[ ,)])/g;
+
 /** Returns the function from a stored token to its displayed form. It memoizes, since songs repeat few chords. */
 export function createTokenDisplay(options: DisplayOptions): DisplayToken {
   const { transposeSteps, chordFormat, accidentals, notation } = options;
   const originalKey = requireKey(options.originalKey);
   const cache = new Map<string, DisplayedToken>();
 
+  /** A remark is prose, so its chords keep English letters in every notation. */
+  function convertRemark(remark: string): string {
+    return remark.replace(REMARK_CHORD_PATTERN, (word) => {
+      const { chord } = convertToken(word);
+      return chord ? formatChord(chord) : word;
+    });
+  }
+
   function convertToken(storedToken: string): DisplayedToken {
     const storedChord = parseChord(storedToken);
-    if (!storedChord) return { text: storedToken, chord: null };
+    if (!storedChord) return { text: convertRemark(storedToken), chord: null };
     const formattedChord = applyChordFormat(storedChord, chordFormat, originalKey, notation);
     const chord = transposeChord(formattedChord, { originalKey, steps: transposeSteps, accidentals });
     // Nashville numbers are the same in every key, so they come from the untransposed chord.

@@ -3,8 +3,6 @@ import type { SqlDatabase } from '../services/SqlDatabase';
 import { migrateDatabase, SCHEMA_VERSION } from './migrations';
 import { queryOne, runInTransaction } from './sql';
 
-const BUSY_TIMEOUT_MS = 5000;
-
 type Operation<Result> = (database: SqlDatabase) => Promise<Result>;
 
 /**
@@ -43,8 +41,6 @@ function createStore(database: SqlDatabase, generateId: () => string): Store {
 
 /** Returns false, having changed nothing, if the database has a schema newer than `SCHEMA_VERSION`. */
 async function prepareDatabase(database: SqlDatabase): Promise<boolean> {
-  // A connection that is still closing, as after Android recreated the activity, holds its lock for a moment.
-  await database.execute(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
   const { user_version: version } = await queryOne<{ user_version: number }>(database, 'PRAGMA user_version');
   if (version > SCHEMA_VERSION) return false;
   await database.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');

@@ -19,7 +19,7 @@ test.each([
 
 test.each([
   ['english', 'Gsu4', /“Gsu4” isn’t a chord/],
-  ['english', 'X7', /from A to G/],
+  ['english', 'Z7', /from A to G/],
   ['latin', 'Xm', /from Do to Si/],
 ])('in %s, "%s" is explained', (notation, text, explanation) => {
   expect(readChordInput(text, createChordText(notation)).explanation).toMatch(explanation);
