@@ -53,14 +53,22 @@ const ALL_KEYS = (['major', 'minor'] as const).flatMap((mode) =>
   Array.from({ length: SEMITONES_PER_OCTAVE }, (_, pitchClass) => spellKey(pitchClass, mode)),
 );
 
+function findOrAddUsage(usages: ChordUsage[], { root, suffix, bass }: Chord): ChordUsage {
+  const [pitchClass, quality, isInverted] = [getPitchClass(root), getQuality(suffix), bass !== null];
+  let usage = usages.find(
+    (other) => other.pitchClass === pitchClass && other.quality === quality && other.isInverted === isInverted,
+  );
+  if (!usage) usages.push((usage = { pitchClass, quality, isInverted, share: 0, boundaryBonus: 0 }));
+  return usage;
+}
+
 function countUsages(chords: Chord[]): ChordUsage[] {
   const usages: ChordUsage[] = [];
-  chords.forEach(({ root, suffix, bass }, index) => {
-    const [pitchClass, quality, isInverted] = [getPitchClass(root), getQuality(suffix), bass !== null];
-    let usage = usages.find(
-      (other) => other.pitchClass === pitchClass && other.quality === quality && other.isInverted === isInverted,
-    );
-    if (!usage) usages.push((usage = { pitchClass, quality, isInverted, share: 0, boundaryBonus: 0 }));
+  // Callers pass one object for all the occurrences of a symbol.
+  const usagesByChord = new Map<Chord, ChordUsage>();
+  chords.forEach((chord, index) => {
+    let usage = usagesByChord.get(chord);
+    if (!usage) usagesByChord.set(chord, (usage = findOrAddUsage(usages, chord)));
     usage.share += 1 / chords.length;
     if (index === 0) usage.boundaryBonus += FIRST_CHORD_BONUS;
     if (index === chords.length - 1) usage.boundaryBonus += LAST_CHORD_BONUS;
@@ -84,16 +92,15 @@ function getRole(
 function scoreKey(usages: ChordUsage[], key: Key): number {
   let score = key.mode === 'major' ? MAJOR_MODE_BONUS : 0;
   const tonicPitchClass = getPitchClass(key.tonic);
+  let hasSubdominant = false;
   for (const usage of usages) {
     const role = getRole(usage, tonicPitchClass, key.mode);
     if (role === 'tonic') score += usage.share * (1 + TONIC_WEIGHT) + usage.boundaryBonus;
-    else if (role === 'diatonic') score += usage.share;
+    else if (role === 'diatonic') {
+      score += usage.share;
+      hasSubdominant ||= toPitchClass(usage.pitchClass - tonicPitchClass) === SUBDOMINANT_SEMITONES;
+    }
   }
-  const hasSubdominant = usages.some(
-    (usage) =>
-      toPitchClass(usage.pitchClass - tonicPitchClass) === SUBDOMINANT_SEMITONES &&
-      getRole(usage, tonicPitchClass, key.mode) === 'diatonic',
-  );
   return hasSubdominant ? score + SUBDOMINANT_BONUS : score;
 }
 

@@ -1,5 +1,5 @@
 import type { Token } from './chordReader';
-import { getLeft, getRight, type Row } from './row';
+import { findIndexAt, getLeft, getRight, type Row } from './row';
 
 export interface ChordPair {
   chordRow: Row;
@@ -13,6 +13,10 @@ const MIN_CENTERED_COUNT = 3;
 const MIN_CENTERED_SHARE = 0.12;
 const MAX_WORD_LENGTH = 40;
 
+function isAligned(a: number, b: number): boolean {
+  return Math.abs(a - b) < ALIGNMENT_TOLERANCE_POINTS;
+}
+
 /**
  * Returns the start of the word, or of the word's last syllables, on which `token` is centered. `index` is the
  * character of `lyricRow` under the token's left edge. A token that starts at that character is not centered.
@@ -20,7 +24,6 @@ const MAX_WORD_LENGTH = 40;
 export function findCenteredIndex(chordRow: Row, token: Token, lyricRow: Row, index: number): number | undefined {
   const left = getLeft(chordRow, token.start);
   const center = (left + getRight(chordRow, token.end - 1)) / 2;
-  const isAligned = (a: number, b: number) => Math.abs(a - b) < ALIGNMENT_TOLERANCE_POINTS;
   const { text } = lyricRow;
   if (isAligned(left, getLeft(lyricRow, index)) && text[index] !== ' ') return undefined;
   let end = index;
@@ -37,10 +40,11 @@ export function centersChords(pairs: ChordPair[]): boolean {
   let chordCount = 0;
   let centeredCount = 0;
   for (const { chordRow, tokens, lyricRow } of pairs) {
+    if (!lyricRow.boxes) continue;
     let index = 0;
-    for (const token of lyricRow.boxes ? tokens : []) {
+    for (const token of tokens) {
       const left = getLeft(chordRow, token.start) + ALIGNMENT_TOLERANCE_POINTS;
-      while (index < lyricRow.text.length - 1 && getRight(lyricRow, index) <= left) index++;
+      index = Math.min(findIndexAt(lyricRow.boxes, left, index), lyricRow.text.length - 1);
       const start = findCenteredIndex(chordRow, token, lyricRow, index);
       chordCount++;
       if (start === 0 || (start !== undefined && lyricRow.text[start - 1] === ' ')) centeredCount++;

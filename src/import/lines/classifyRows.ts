@@ -36,6 +36,9 @@ const SONG_MAP_PATTERN = /^\s*(?:\p{Lu}[\p{L}\d×]{0,9}[\s,>–-]+){3,}\S{1,10}\
 const MIN_SIDE_COLUMN_ROW_COUNT = 3;
 
 function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
+  // Nearly every second row is chords alone, which none of the other roles can be.
+  const hasOnlyChords = tokens.length > 0 && tokens.every(({ kind }) => kind === 'chord');
+  if (hasOnlyChords && !parseMetadataRow(row.text)) return { kind: 'chords', tokens };
   if (isBlankRow(row) || isRule(row.text)) return { kind: 'blank' };
   if (isTablature(row.text)) return { kind: 'tab' };
   const label = parseSectionLabel(row.text);

@@ -3,7 +3,7 @@ import type { Notation } from '../../music/notation';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
 import { NOTE_START_PATTERN, type ChordDialect } from './chordReader';
 import { SIDE_COLUMN_GAP } from './edgeChords';
-import { countWhere } from './statistics';
+import { countWhere, flatten } from './statistics';
 
 const WORD_PATTERN = /[^\s|[\]]+/g;
 const BRACKETED_PATTERN = /\[[^[\]]{1,40}\]|\([^()\s]{1,12}\)(?=\s?\p{L})/gu;
@@ -86,7 +86,7 @@ function isGerman(candidatesByRow: string[][], englishChords: string[], texts: s
 /** Recognizes how a song names its chords, from the text of all its rows. Chords may be inline, in brackets. */
 export function detectDialect(texts: string[]): ChordDialect {
   const candidatesByRow = texts.map(listCandidates);
-  const candidates = candidatesByRow.flat();
+  const candidates = flatten(candidatesByRow);
   const englishChords = candidates.filter((chord) => findNotation(chord) === 'english');
   const latinDialect = detectLatinDialect(candidates, englishChords.length);
   if (latinDialect) return latinDialect;

@@ -19,21 +19,21 @@ function extractFields(rows: ClassifiedRow[], knownFields: SongFields): SongHead
   let fields = knownFields;
   let authorText = '';
   let isInBody = false;
-  const bodyRows = rows.flatMap((classifiedRow): ClassifiedRow[] => {
+  const bodyRows = rows.map((classifiedRow): ClassifiedRow | null => {
     const { kind, row } = classifiedRow;
     isInBody ||= kind === 'chords' || kind === 'inline';
     const metadata = kind === 'text' ? parseMetadataRow(row.text) : null;
-    if (!metadata || (isInBody && metadata.remainder !== '')) return [classifiedRow];
+    if (!metadata || (isInBody && metadata.remainder !== '')) return classifiedRow;
     // A second key, tempo or time signature is a change in the middle of the song.
     const isChange = Object.entries(metadata.fields).some(
       ([name, value]) => (fields[name as keyof SongFields] ?? value) !== value,
     );
     fields = { ...metadata.fields, ...fields };
-    if (isChange) return [{ ...classifiedRow, kind: 'comment' }];
+    if (isChange) return { ...classifiedRow, kind: 'comment' };
     if (metadata.fields.author) authorText = row.text;
-    return metadata.remainder === '' ? [] : [{ ...classifiedRow, row: keepText(row, metadata.remainder) }];
+    return metadata.remainder === '' ? null : { ...classifiedRow, row: keepText(row, metadata.remainder) };
   });
-  return { fields, bodyRows, authorText };
+  return { fields, bodyRows: bodyRows.filter((row) => row !== null), authorText };
 }
 
 /** Separates the title, the artist and the other printed fields from the song's rows. `knownFields` win. */

@@ -92,8 +92,11 @@ export function findInlineRanges(rows: Row[], isLyricRow: boolean[], reader: Cho
   }
   const styled = findStyledRanges(rows, isLyricRow, reader);
   return bracketed.map((ranges, index) => {
-    const isOutsideBrackets = ({ start, end }: InlineRange) =>
-      ranges.every((range) => range.end <= start || range.start >= end);
-    return [...ranges, ...(styled[index] ?? []).filter(isOutsideBrackets)].sort((a, b) => a.start - b.start);
+    const styledRanges = styled[index] ?? [];
+    if (styledRanges.length === 0) return ranges;
+    const outsideRanges = styledRanges.filter(({ start, end }) =>
+      ranges.every((range) => range.end <= start || range.start >= end),
+    );
+    return [...ranges, ...outsideRanges].sort((a, b) => a.start - b.start);
   });
 }

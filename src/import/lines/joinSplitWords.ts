@@ -51,20 +51,7 @@ function reduceFiller(row: PlacedRow, filler: Filler, drawsSpaces: boolean): str
   return hasChordInside ? text : text.replace(/ +/g, ' ');
 }
 
-function removeIndent(text: string, chords: PlacedChord[]): Line {
-  const indent = Math.min(Math.max(0, text.search(/\S/)), chords[0]?.pos ?? Infinity);
-  return createChordLyricLine(
-    text.slice(indent).trimEnd(),
-    chords.map(({ pos, chord }) => ({ pos: pos - indent, chord })),
-  );
-}
-
-/**
- * Creates the line for a lyric and its chords. A word that was split to make room for a chord is joined again
- * (`as - surance`), and a page's padding is reduced to one space. Where the page `drawsSpaces` between its words,
- * a gap without a space character is inside a word.
- */
-export function joinSplitWords(row: PlacedRow, drawsSpaces: boolean): Line {
+function reduceFillers(row: PlacedRow, drawsSpaces: boolean): PlacedRow {
   const movedChords: PlacedChord[] = [];
   let text = '';
   let copiedLength = 0;
@@ -92,7 +79,30 @@ export function joinSplitWords(row: PlacedRow, drawsSpaces: boolean): Line {
     copiedLength = end;
   }
   moveChords(Infinity, Infinity);
-  return removeIndent(text + row.text.slice(copiedLength), movedChords);
+  return { text: text + row.text.slice(copiedLength), chords: movedChords };
+}
+
+function removeIndent(text: string, chords: PlacedChord[]): Line {
+  const indent = Math.min(Math.max(0, text.search(/\S/)), chords[0]?.pos ?? Infinity);
+  return createChordLyricLine(
+    text.slice(indent).trimEnd(),
+    indent === 0 ? chords : chords.map(({ pos, chord }) => ({ pos: pos - indent, chord })),
+  );
+}
+
+/** Single spaces stay as they are, unless one stands for a gap before a chord. */
+function hasReducibleFiller({ text, boxes, chords }: PlacedRow): boolean {
+  return text.includes('-') || text.includes('  ') || chords.some(({ pos }) => boxes?.[pos - 1]?.isGap);
+}
+
+/**
+ * Creates the line for a lyric and its chords. A word that was split to make room for a chord is joined again
+ * (`as - surance`), and a page's padding is reduced to one space. Where the page `drawsSpaces` between its words,
+ * a gap without a space character is inside a word.
+ */
+export function joinSplitWords(row: PlacedRow, drawsSpaces: boolean): Line {
+  const { text, chords } = hasReducibleFiller(row) ? reduceFillers(row, drawsSpaces) : row;
+  return removeIndent(text, chords);
 }
 
 /** Whether the page draws a space character before the words that carry a chord, as opposed to leaving a gap. */

@@ -64,7 +64,10 @@ const ROW_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
   ['copyright', /^copyright\s*:\s*(.+)/i],
   ['copyright', /^(.*(?:©|\(c\) ?(?:19|20)\d\d).*|(?:copyright|public domain)\b.*)/i],
 ];
-const FIELD_HINT_PATTERN = /\d|key|to[mno]|m[ai][jn]or|dur|moll|[ck]apo|cejilla/i;
+/** Each of the `INLINE_FIELD_PATTERNS` needs one of these, and most rows have none. */
+const INLINE_FIELD_HINT_PATTERN = /key|to[mno]|m[ai][jn]or|dur|moll|[ck]apo|cejilla|empo|bpm|[♩♪]|\d\/\d|, ?\d/i;
+/** Each of the `ROW_FIELD_PATTERNS` needs one of these. */
+const ROW_FIELD_HINT_PATTERN = /[:©]| by |\(c\)|^copyright|^public domain/i;
 const EMPTY_BRACKETS_PATTERN = /\([\s,]*\)|\[[\s,]*\]/g;
 const OUTER_SEPARATOR_PATTERN = /^[\s|·•,;:–-]+|[\s|·•,;:–-]+$/g;
 const MAX_METADATA_ROW_LENGTH = 300;
@@ -73,8 +76,10 @@ const MAX_METADATA_ROW_LENGTH = 300;
 export function parseMetadataRow(text: string): MetadataRow | null {
   let remainder = text.trim();
   if (remainder.length > MAX_METADATA_ROW_LENGTH) return null;
+  const hasInlineHint = INLINE_FIELD_HINT_PATTERN.test(remainder);
+  if (!hasInlineHint && !ROW_FIELD_HINT_PATTERN.test(remainder)) return null;
   const fields: SongFields = {};
-  for (const [name, pattern] of FIELD_HINT_PATTERN.test(remainder) ? INLINE_FIELD_PATTERNS : []) {
+  for (const [name, pattern] of hasInlineHint ? INLINE_FIELD_PATTERNS : []) {
     const match = pattern.exec(remainder);
     const value = match?.slice(1).find(Boolean);
     // `the key of a door` and `tom a` are lyrics: an unlabeled lowercase note is a word.

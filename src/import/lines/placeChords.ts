@@ -1,7 +1,7 @@
 import type { PlacedChord } from '../../song/line';
 import { findCenteredIndex, type ChordPair } from './centeredChords';
 import type { Token } from './chordReader';
-import { getLeft, getRight, MAX_GAP_SPACE_COUNT, type Row } from './row';
+import { findIndexAt, getLeft, getRight, MAX_GAP_SPACE_COUNT, type Row } from './row';
 import { countWhere, findMaximum } from './statistics';
 
 /** A chord that starts this close before a letter is on that letter: both have side bearings and rounding errors. */
@@ -39,9 +39,10 @@ function findDiagramWordIndex(row: Row, center: number, fontSize: number): numbe
 
 /** `|G` and `G|` are one sign on the page, so a marker shares the position of the chord that it is glued to. */
 function getAnchorIndex(tokens: Token[], index: number): number {
-  const [beforePrevious, previous, token] = [tokens[index - 2], tokens[index - 1], tokens[index] as Token];
+  const token = tokens[index] as Token;
+  const previous = tokens[index - 1];
   if (previous?.end !== token.start) return token.start;
-  const isAfterLeadingMarker = previous.kind === 'marker' && beforePrevious?.end !== previous.start;
+  const isAfterLeadingMarker = previous.kind === 'marker' && tokens[index - 2]?.end !== previous.start;
   return isAfterLeadingMarker || (token.kind === 'marker' && previous.kind === 'chord')
     ? getAnchorIndex(tokens, index - 1)
     : token.start;
@@ -73,7 +74,7 @@ export function placeChords({ chordRow, tokens, lyricRow }: ChordPair, isCentere
       ? findDiagramWordIndex(row, (left + getRight(chordRow, end - 1)) / 2, fontSize)
       : undefined;
     if (wordIndex !== undefined && wordIndex >= index) index = wordIndex;
-    else while (index < length && getRight(row, index) <= left + fontSize * LEFT_EDGE_TOLERANCE_EM) index++;
+    else index = findIndexAt(row.boxes ?? [], left + fontSize * LEFT_EDGE_TOLERANCE_EM, index);
     if (index < length) {
       minPos = Math.max(minPos, (isCentered ? findCenteredIndex(chordRow, token, row, index) : undefined) ?? index);
       return { pos: minPos, chord: text };
@@ -83,5 +84,5 @@ export function placeChords({ chordRow, tokens, lyricRow }: ChordPair, isCentere
     minTrailingPos = pos + text.length + 1;
     return { pos, chord: text };
   });
-  return { ...row, chords };
+  return { text: row.text, boxes: row.boxes, chords };
 }

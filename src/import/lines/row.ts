@@ -39,6 +39,15 @@ export function getRight(row: Row, index: number): number {
   return box ? box.x + box.width : index + 1;
 }
 
+/** The first index from `startIndex` whose character ends right of `x`, or else the length of `boxes`. */
+export function findIndexAt(boxes: CharacterBox[], x: number, startIndex: number): number {
+  for (let index = startIndex; index < boxes.length; index++) {
+    const box = boxes[index] as CharacterBox;
+    if (box.x + box.width > x) return index;
+  }
+  return boxes.length;
+}
+
 /** The left edge of the first character that is not a space. */
 export function getIndent(row: Row): number {
   return getLeft(row, Math.max(0, row.text.search(/\S/)));
@@ -88,7 +97,8 @@ function findRowStyle(text: string, boxes: CharacterBox[]): RowStyle {
     if (text[index] === ' ') continue;
     const box = boxes[index] as CharacterBox;
     if (voteCount === 0) style = box;
-    const isSame = hasSameStyle(style, box);
+    const isIdentical = box.font === style.font && box.fontSize === style.fontSize && box.color === style.color;
+    const isSame = isIdentical || hasSameStyle(style, box);
     voteCount += isSame ? 1 : -1;
     isMixed ||= !isSame;
   }

@@ -26,6 +26,7 @@ const NAME = `(?:${SUNG_SECTION_NAMES}|${INSTRUMENTAL_SECTION_NAMES})`;
 const LABEL = `(?:(?:${QUALIFIER})[ -]?){0,2}${NAME}\\.?(?:(?: ?[/&+] ?| and )${NAME})?(?: ?#?\\d{1,2}[a-d]?| (?:${NUMBER}))?`;
 const LABEL_PATTERN = new RegExp(`^${LABEL}[.:]{0,2}(?: ?[-–]? ?(?:${REPEAT})){0,2}$`, 'i');
 const BARE_LABEL_PATTERN = new RegExp(`^${LABEL}$`, 'i');
+const LEADING_LABEL_PATTERN = new RegExp(`^\\s*${LABEL}\\s`, 'i');
 const INSTRUMENTAL_PATTERN = new RegExp(`^(?:\\S+ )?(?:${INSTRUMENTAL_SECTION_NAMES})(?!\\p{L})`, 'iu');
 /** Rejects most rows quickly: a label has a name within its first words, or is letter-spaced. */
 const NAME_HINT_PATTERN = new RegExp(
@@ -69,6 +70,7 @@ export interface LabelPrefix {
 
 /** Finds a label that brackets, a colon or a period set apart from the rest of the row: `Chorus: Lift the lamp`. */
 export function parseLabelPrefix(text: string): LabelPrefix | null {
+  if (!/[:.)\]]/.test(text)) return null;
   const refrainMatch = REFRAIN_PREFIX_PATTERN.exec(text);
   if (refrainMatch?.[1]) return { label: refrainMatch[1], length: refrainMatch[0].length };
   const match = PREFIX_PATTERN.exec(text);
@@ -81,6 +83,11 @@ export function parseLabelPrefix(text: string): LabelPrefix | null {
 /** Whether `text` is a label with no punctuation or repeat count. */
 export function isBareLabel(text: string): boolean {
   return text.length <= MAX_LABEL_LENGTH && BARE_LABEL_PATTERN.test(text);
+}
+
+/** Whether `text` starts with a label that has no punctuation, and goes on. */
+export function startsWithBareLabel(text: string): boolean {
+  return LEADING_LABEL_PATTERN.test(text);
 }
 
 /** Whether the section is played without singing, so that its chords belong to no lyric. */

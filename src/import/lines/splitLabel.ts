@@ -6,6 +6,7 @@ import {
   isInstrumentalLabel,
   parseLabelPrefix,
   parseSectionLabel,
+  startsWithBareLabel,
   type LabelPrefix,
 } from './sectionLabel';
 
@@ -24,7 +25,7 @@ function findVerseNumber(row: Row, nextRows: Row[]): LabelPrefix | null {
 
 /** A label without punctuation is set apart by a wide gap, by its own style, or by the chords that follow it. */
 function findBareLabel(row: Row, reader: ChordReader): LabelPrefix | null {
-  const match = LEADING_WORDS_PATTERN.exec(row.text);
+  const match = startsWithBareLabel(row.text) && LEADING_WORDS_PATTERN.exec(row.text);
   if (!match) return null;
   const [leadingWords, firstWord = '', secondWord = ''] = match;
   // The letter in `Intro A D E` is a chord.

@@ -25,11 +25,18 @@ function getTransition(previous: ClassifiedRow | undefined, current: ClassifiedR
   return isLyric(current) && previous.styleKey === current.styleKey ? 'lyricToLyric' : 'other';
 }
 
+function isSameGap(fontSize: number, a = NaN, b = NaN): boolean {
+  return Math.abs(a - b) < fontSize * GAP_TOLERANCE_EM;
+}
+
 /** Each pair of row kinds has its own usual gap, because some layouts reserve a chord row above every lyric. */
 function findGapBreaks(rows: ClassifiedRow[]): boolean[] {
   const transitions = rows.map((row, index) => getTransition(rows[index - 1], row));
   function getUsualGap(transition: Transition, minSampleCount: number): number | undefined {
-    const gaps = rows.flatMap(({ row }, index) => (transitions[index] === transition ? (row.gapAbove ?? []) : []));
+    const gaps = rows
+      .filter((_, index) => transitions[index] === transition)
+      .map(({ row }) => row.gapAbove)
+      .filter((gap) => gap !== undefined);
     return gaps.length >= minSampleCount ? getQuantile(gaps, USUAL_GAP_QUANTILE) : undefined;
   }
   const chordsToLyric = getUsualGap('chordsToLyric', 1);
@@ -46,10 +53,10 @@ function findGapBreaks(rows: ClassifiedRow[]): boolean[] {
       );
     }
     const isLyricPair = transitions[index] === 'lyricToLyric';
-    const isAbout = (a = NaN, b = NaN) => Math.abs(a - b) < fontSize * GAP_TOLERANCE_EM;
     // Where chord rows are lower than lyric rows, an empty one cannot be mistaken for an empty line.
     const hasEmptyChordRow =
-      !isAbout(chordsToLyric, lyricToChords) && isAbout(gapAbove - (chordsToLyric ?? NaN), lyricToChords);
+      !isSameGap(fontSize, chordsToLyric, lyricToChords) &&
+      isSameGap(fontSize, gapAbove - (chordsToLyric ?? NaN), lyricToChords);
     const usualGap = (isLyricPair ? lyricToLyric : undefined) ?? lyricToChords ?? fontSize * DEFAULT_LINE_SPACING_EM;
     return gapAbove > usualGap + fontSize * MIN_STANZA_GAP_EM && !(isLyricPair && hasEmptyChordRow);
   });
@@ -63,7 +70,8 @@ export function insertStanzaBreaks(rows: ClassifiedRow[]): ClassifiedRow[] {
   const gapBreaks = findGapBreaks(rows);
   const stanzaLengths = new Set<number>();
   let lyricCount = 0;
-  return rows.flatMap((classifiedRow, index) => {
+  const spacedRows: ClassifiedRow[] = [];
+  rows.forEach((classifiedRow, index) => {
     const { row, kind, leadingLabel } = classifiedRow;
     const startsColumn = row.boxes !== undefined && row.gapAbove === undefined && isLyric(rows[index - 1]);
     const hasBreak = gapBreaks[index] || (startsColumn && (kind === 'section' || stanzaLengths.has(lyricCount)));
@@ -72,8 +80,10 @@ export function insertStanzaBreaks(rows: ClassifiedRow[]): ClassifiedRow[] {
       lyricCount = 0;
     }
     if (isLyric(classifiedRow)) lyricCount++;
-    return hasBreak ? [BLANK_ROW, classifiedRow] : [classifiedRow];
+    if (hasBreak) spacedRows.push(BLANK_ROW);
+    spacedRows.push(classifiedRow);
   });
+  return spacedRows;
 }
 
 /** Text copied from a web page may have a blank row after every row. Then only two blank rows separate stanzas. */

@@ -9,6 +9,13 @@ export function countWhere<Item>(items: readonly Item[], predicate: (item: Item,
   return count;
 }
 
+/** Like `lists.flat()`, which is several times slower. */
+export function flatten<Item>(lists: readonly Item[][]): Item[] {
+  const items: Item[] = [];
+  for (const list of lists) for (const item of list) items.push(item);
+  return items;
+}
+
 /** Groups `items` by key. Keys and the items of each key keep their order. */
 export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
@@ -27,7 +34,10 @@ export function findMaximum<Item>(items: Iterable<Item>, getScore: (item: Item) 
   let bestScore = -Infinity;
   for (const item of items) {
     const score = getScore(item);
-    if (score > bestScore) [bestItem, bestScore] = [item, score];
+    if (score > bestScore) {
+      bestItem = item;
+      bestScore = score;
+    }
   }
   return bestItem;
 }

@@ -1,4 +1,5 @@
 import { isBareLabel } from '../lines/sectionLabel';
+import { flatten } from '../lines/statistics';
 import type { ColumnSegment } from './bands';
 import type { ChordWordTest } from './chordWords';
 import { findColumnBand } from './gutters';
@@ -34,11 +35,10 @@ function splitSegments(segments: ColumnSegment[], em: number, depth: number): Co
 
 /** Splits a page into blocks in reading order: a full-width header, each column, and whatever follows them. */
 export function splitIntoBlocks(words: Word[], bodyFontSize: number, isChordWord: ChordWordTest): Word[][] {
-  const segments = findSegments(words, SEGMENT_MAX_GAP_EM).map((segment) => ({
-    ...segment,
-    role: getRole(segment, isChordWord),
-  }));
-  return splitSegments(segments, bodyFontSize, 0).map((block) => block.flatMap((segment) => segment.words));
+  const segments = findSegments(words, SEGMENT_MAX_GAP_EM).map((segment) =>
+    Object.assign(segment, { role: getRole(segment, isChordWord) }),
+  );
+  return splitSegments(segments, bodyFontSize, 0).map((block) => flatten(block.map((segment) => segment.words)));
 }
 
 function getBounds(words: Word[]): { left: number; right: number; top: number; bottom: number } {

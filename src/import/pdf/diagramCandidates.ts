@@ -25,16 +25,23 @@ const SMALL_MARK_PATTERN = /^(?:[\dxXoOT]{1,6}|\d{1,2} ?(?:fr\.?|ª)|fr\.?|[IVX]
 
 function listNeighbors(words: Word[], index: number): Word[] {
   const { left, right, y, fontSize } = words[index] as Word;
-  const isNear = (other: Word) =>
-    Math.abs(other.y - y) < fontSize / 4 &&
-    Math.max(other.left - right, left - other.right) < fontSize * MAX_WORD_GAP_EM;
-  return [words[index - 1], words[index + 1]].filter((other) => other !== undefined).filter(isNear);
+  return [words[index - 1], words[index + 1]].filter(
+    (other): other is Word =>
+      other !== undefined &&
+      Math.abs(other.y - y) < fontSize / 4 &&
+      Math.max(other.left - right, left - other.right) < fontSize * MAX_WORD_GAP_EM,
+  );
+}
+
+function hasMarkText({ text, fontSize }: Word, bodyFontSize: number): boolean {
+  return DOT_PATTERN.test(text) || (fontSize < bodyFontSize * MAX_MARK_SIZE_RATIO && SMALL_MARK_PATTERN.test(text));
 }
 
 function isMark(words: Word[], index: number, bodyFontSize: number): boolean {
-  const hasMarkText = ({ text, fontSize }: Word) =>
-    DOT_PATTERN.test(text) || (fontSize < bodyFontSize * MAX_MARK_SIZE_RATIO && SMALL_MARK_PATTERN.test(text));
-  return hasMarkText(words[index] as Word) && listNeighbors(words, index).every(hasMarkText);
+  return (
+    hasMarkText(words[index] as Word, bodyFontSize) &&
+    listNeighbors(words, index).every((neighbor) => hasMarkText(neighbor, bodyFontSize))
+  );
 }
 
 /** Returns `words[index]` as a candidate if it stands alone with no text close below. `words` run from the top. */

@@ -35,7 +35,7 @@ function importTextPages(glyphPages: GlyphPage[], sourceFileName: string): Impor
     else unreadablePageNumbers.push(pageNumber);
   }
 
-  const bodyFontSize = getBodyFontSize(pages.flatMap(({ words }) => words));
+  const bodyFontSize = getBodyFontSize(pages);
   const isChordWord = createChordWordTest();
   const pagesWithoutDiagrams = pages.map((page) => ({
     ...page,

@@ -35,11 +35,11 @@ function isSuffix(previous: Word, word: Word): boolean {
 }
 
 /** The letters of a ligature share its width. */
-function appendGlyph(boxes: CharacterBox[], glyph: Glyph): void {
+function appendLigature(boxes: CharacterBox[], glyph: Glyph): void {
   const { length } = glyph.text;
   const width = glyph.width / length;
   for (let index = 0; index < length; index++) {
-    boxes.push(length === 1 ? glyph : { ...glyph, x: glyph.x + index * width, width });
+    boxes.push({ ...glyph, x: glyph.x + index * width, width });
   }
 }
 
@@ -54,8 +54,8 @@ export function joinWords(words: Word[], fontSize: number): Row {
   const minLetterSpacedGap = getLetterSpacing(words, fontSize) * MIN_SPACE_TO_LETTER_SPACING_RATIO;
   const boxes: CharacterBox[] = [];
   let text = '';
-  words.forEach((word, wordIndex) => {
-    const previous = words[wordIndex - 1];
+  let previous: Word | undefined;
+  for (const word of words) {
     const gap = word.left - (previous?.right ?? word.left);
     const minGap = Math.max(minLetterSpacedGap, word.fontSize * MIN_SPACE_WIDTH_EM) / (word.followsSpace ? 2 : 1);
     if (previous && gap >= minGap && !isSuffix(previous, word)) {
@@ -74,8 +74,12 @@ export function joinWords(words: Word[], fontSize: number): Row {
       }
       text += ' '.repeat(spaceCount);
     }
-    for (const glyph of word.glyphs) appendGlyph(boxes, glyph);
+    for (const glyph of word.glyphs) {
+      if (glyph.text.length === 1) boxes.push(glyph);
+      else appendLigature(boxes, glyph);
+    }
     text += word.text;
-  });
+    previous = word;
+  }
   return { text, boxes };
 }

@@ -1,5 +1,5 @@
 import type { Glyph, GlyphFont } from './glyph';
-import { findMislabeledSpace } from './mislabeledSpaces';
+import { isMislabeledSpace } from './mislabeledSpaces';
 import { decodeT1Character, TYPE3_FONT_NAME } from './texEncoding';
 
 /** Stands for a character that the PDF does not map to Unicode. */
@@ -62,61 +62,59 @@ function addAccent(letter: Glyph, combiningMark = ''): Glyph {
   return { ...letter, text: (letter.text.replace('ı', 'i') + combiningMark).normalize('NFC') };
 }
 
-/** A font's character with its reading, which is worked out once for all its glyphs. */
-interface Character {
-  sample: Glyph;
-  count: number;
-  text: string;
-  /** The combining mark, if the character is an accent. */
-  accent: string | undefined;
+/** How one font's characters are read on a page. */
+interface FontReading {
+  /** Whether its ASCII letters and its space stand for themselves. */
+  keepsLetters: boolean;
+  /** The text of each of its other characters, which is worked out once for all the character's glyphs. */
+  texts: Map<string, string>;
 }
 
-/** Returns the character of each glyph. */
-function readCharacters(glyphs: Glyph[]): Character[] {
-  // TeX draws no space characters.
-  const isTexPage = !glyphs.some(({ text }) => text === ' ');
-  const charactersByFont = new Map<GlyphFont, Map<string, Character>>();
-  let font: GlyphFont | undefined;
-  let fontCharacters = new Map<string, Character>();
-  const characters = glyphs.map((glyph) => {
-    if (glyph.font !== font) {
-      font = glyph.font;
-      fontCharacters = charactersByFont.get(font) ?? new Map<string, Character>();
-      charactersByFont.set(font, fontCharacters);
-    }
-    let character = fontCharacters.get(glyph.text);
-    if (!character) {
-      const text = normalizeText(glyph, isTexPage);
-      character = { sample: glyph, count: 0, text, accent: isCombiningMark(text) ? text : COMBINING_ACCENTS[text] };
-      fontCharacters.set(glyph.text, character);
-    }
-    character.count++;
-    return character;
-  });
-  for (const usedCharacters of charactersByFont.values()) {
-    const space = usedCharacters.get(findMislabeledSpace(usedCharacters) ?? '');
-    if (space) space.text = ' ';
+function isAsciiLetterOrSpace(text: string): boolean {
+  const code = text.charCodeAt(0);
+  return text.length === 1 && ((code >= 0x61 && code <= 0x7a) || code === 0x20 || (code >= 0x41 && code <= 0x5a));
+}
+
+function getFontReading(readings: Map<GlyphFont, FontReading>, font: GlyphFont): FontReading {
+  let reading = readings.get(font);
+  if (!reading) {
+    reading = { keepsLetters: !PICTOGRAM_FONT_PATTERN.test(font.name), texts: new Map() };
+    readings.set(font, reading);
   }
-  return characters;
+  return reading;
 }
 
 /** Gives each glyph the text that a reader sees: ligatures are spelled out and accents joined to their letters. */
 export function normalizeGlyphs(glyphs: Glyph[]): Glyph[] {
+  // TeX draws no space characters.
+  const isTexPage = !glyphs.some(({ text }) => text === ' ');
+  const readings = new Map<GlyphFont, FontReading>();
   const normalizedGlyphs: Glyph[] = [];
+  let font: GlyphFont | undefined;
+  let reading: FontReading | undefined;
   let previous: Glyph | undefined;
   let previousAccent: string | undefined;
-  readCharacters(glyphs).forEach(({ text, accent }, index) => {
-    let glyph = glyphs[index] as Glyph;
-    if (text === '' || !(glyph.fontSize > 0) || !Number.isFinite(glyph.x + glyph.y + glyph.width + glyph.fontSize))
-      return;
-    if (text !== glyph.text) glyph = { ...glyph, text };
+  for (let glyph of glyphs) {
+    if (!reading || glyph.font !== font) reading = getFontReading(readings, (font = glyph.font));
+    let accent: string | undefined;
+    if (!reading.keepsLetters || !isAsciiLetterOrSpace(glyph.text)) {
+      let text = reading.texts.get(glyph.text);
+      if (text === undefined) {
+        text = isMislabeledSpace(glyph, glyphs) ? ' ' : normalizeText(glyph, isTexPage);
+        reading.texts.set(glyph.text, text);
+      }
+      if (text === '') continue;
+      if (text !== glyph.text) glyph = { ...glyph, text };
+      accent = isCombiningMark(text) ? text : COMBINING_ACCENTS[text];
+    }
+    if (!(glyph.fontSize > 0) || !Number.isFinite(glyph.x + glyph.y + glyph.width + glyph.fontSize)) continue;
     // TeX draws an accent before its letter; other producers draw it after.
     const isAccented = previous && previousAccent && isCenteredOn(previous, glyph);
-    const isAccent = previous && accent && (isCombiningMark(text) || isCenteredOn(glyph, previous));
+    const isAccent = previous && accent && (isCombiningMark(glyph.text) || isCenteredOn(glyph, previous));
     if (isAccented || isAccent) normalizedGlyphs.pop();
     previous = isAccented ? addAccent(glyph, previousAccent) : isAccent ? addAccent(previous as Glyph, accent) : glyph;
     previousAccent = previous === glyph ? accent : undefined;
     normalizedGlyphs.push(previous);
-  });
+  }
   return normalizedGlyphs;
 }

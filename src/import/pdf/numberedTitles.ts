@@ -17,17 +17,17 @@ interface NumberedRow {
   isContinued: boolean;
 }
 
-function readNumberedRow(row: Row, nextRow: Row | undefined): NumberedRow[] {
-  const [, digits, punctuation = ''] = SONG_NUMBER_PATTERN.exec(row.text) ?? [];
-  const box = digits === undefined ? undefined : row.boxes?.[row.text.search(/\p{L}{2}/u)];
-  if (!box || parseSectionLabel(row.text) !== null) return [];
+function readNumberedRow(row: Row, nextRow: Row | undefined): NumberedRow | null {
+  const match = SONG_NUMBER_PATTERN.exec(row.text);
+  const box = match && row.boxes?.[row.text.search(/\p{L}{2}/u)];
+  if (!box || parseSectionLabel(row.text) !== null) return null;
   const isContinued = nextRow !== undefined && getRowStyle(nextRow).styleKey === getStyleKey(box);
-  return [{ row, number: Number(digits), punctuation, box, isContinued }];
+  return { row, number: Number(match[1]), punctuation: match[2] ?? '', box, isContinued };
 }
 
 /** Finds the titles that start with a song number: large ones that stand alone, or a long rising series in bold. */
 export function findNumberedTitles(rows: Row[], minLargeSize: number): Row[] {
-  const numberedRows = rows.flatMap((row, index) => readNumberedRow(row, rows[index + 1]));
+  const numberedRows = rows.map((row, index) => readNumberedRow(row, rows[index + 1])).filter((row) => row !== null);
   const groups = groupBy(numberedRows, ({ box, punctuation }) => getStyleKey(box) + punctuation);
   return [...groups.values()].flatMap((group) => {
     const { fontSize, font } = (group[0] as NumberedRow).box;

@@ -19,6 +19,10 @@ function createBaseline(words: Word[]): Baseline {
   return { words, y, fontSize };
 }
 
+function getRight(words: Word[]): number {
+  return words.reduce((right, word) => Math.max(right, word.right), -Infinity);
+}
+
 function mergeWords(a: Baseline, b: Baseline): Word[] {
   return [...a.words, ...b.words].sort((first, second) => first.left - second.left);
 }
@@ -45,7 +49,8 @@ function isSameRow(upper: Baseline, lower: Baseline): boolean {
 function mergeScriptBaselines(baselines: Baseline[]): Baseline[] {
   const merged: Baseline[] = [];
   baselines.forEach((baseline, index) => {
-    const [previous, next] = [merged.at(-1), baselines[index + 1]];
+    const previous = merged.at(-1);
+    const next = baselines[index + 1];
     const isNearerToNext =
       previous && next && next.y - baseline.y < baseline.y - previous.y && isSameRow(baseline, next);
     if (previous && !isNearerToNext && isSameRow(previous, baseline))
@@ -61,7 +66,6 @@ export function createRows(words: Word[], minColumnRight = 0): Row[] {
     ({ text }) => !text.startsWith(PICTOGRAM_TEXT) || text.replaceAll(PICTOGRAM_TEXT, '') !== '',
   );
   const baselines = mergeScriptBaselines(groupByBaseline(textWords).map(createBaseline));
-  const getRight = (rowWords: Word[]) => rowWords.reduce((right, word) => Math.max(right, word.right), -Infinity);
   const columnRight = Math.max(minColumnRight, getRight(textWords));
   return baselines.map((baseline, index) => {
     const previous = baselines[index - 1];

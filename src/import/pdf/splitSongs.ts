@@ -1,6 +1,6 @@
 import type { Row } from '../lines/row';
 import { parseSectionLabel } from '../lines/sectionLabel';
-import { countWhere } from '../lines/statistics';
+import { countWhere, flatten } from '../lines/statistics';
 import type { ChordWordTest } from './chordWords';
 import { describeRow, findTitleIndexes, MAX_HEADER_ROW_COUNT, type DocumentRow } from './titleRows';
 
@@ -13,7 +13,7 @@ const CONTINUATION_PATTERN = /\(?\b(?:cont(?:inued|'d|\.)?|page \d+)\)?$/;
 function isContentsPage(rows: Row[]): boolean {
   const entryCount = countWhere(
     rows,
-    ({ text }) => /\d$/.test(text) && CONTENTS_ENTRY_PATTERN.test(text) && parseSectionLabel(text) === null,
+    ({ text }) => /\d/.test(text.slice(-1)) && CONTENTS_ENTRY_PATTERN.test(text) && parseSectionLabel(text) === null,
   );
   return entryCount >= Math.max(MIN_CONTENTS_ENTRY_COUNT, rows.length * 0.6);
 }
@@ -74,7 +74,7 @@ function splitAtTitles(rows: DocumentRow[]): DocumentRow[][] {
 /** Splits the rows of a songbook or set at each title. Its cover, contents and index are dropped. */
 export function splitSongs(rowsByPage: Row[][], isChordWord: ChordWordTest): Row[][] {
   const songPages = rowsByPage.length > 1 ? rowsByPage.filter((rows) => !isContentsPage(rows)) : rowsByPage;
-  const rows = songPages.flatMap((pageRows) => pageRows.map((row, index) => describeRow(row, index, isChordWord)));
+  const rows = flatten(songPages.map((pageRows) => pageRows.map((row, index) => describeRow(row, index, isChordWord))));
   const [frontMatter = [], ...titledParts] = splitAtTitles(rows);
   const titleKeys = new Set(titledParts.map((part) => getTitleKey(part[0]?.row.text ?? '')));
   const songs: DocumentRow[][] = hasChords(frontMatter) ? [frontMatter] : [];

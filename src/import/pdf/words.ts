@@ -32,7 +32,7 @@ const BASELINE_TOLERANCE_EM = 0.15;
 const MAX_OVERPRINT_OFFSET_EM = 0.1;
 
 function continuesWord(word: Word, glyph: Glyph): boolean {
-  const fontSize = Math.max(word.fontSize, glyph.fontSize);
+  const fontSize = glyph.fontSize > word.fontSize ? glyph.fontSize : word.fontSize;
   const gap = glyph.x - word.right;
   return (
     (glyph.text === ' ') === (word.text === ' ') &&
@@ -54,11 +54,11 @@ function joinGlyphs(glyphs: Glyph[]): Word[] {
   let word: Word | undefined;
   for (const glyph of glyphs) {
     const { text, x, y, width, fontSize } = glyph;
-    if (word && isOverprint(word.glyphs[word.glyphs.length - 1], glyph)) continue;
+    if (word && x < word.right && isOverprint(word.glyphs[word.glyphs.length - 1], glyph)) continue;
     if (word && continuesWord(word, glyph)) {
       if (text !== ' ') word.text += text;
       word.glyphs.push(glyph);
-      word.right = Math.max(word.right, x + width);
+      if (x + width > word.right) word.right = x + width;
       if (fontSize > word.fontSize) Object.assign(word, { y, fontSize });
     } else {
       word = {
@@ -77,26 +77,43 @@ function joinGlyphs(glyphs: Glyph[]): Word[] {
   return words;
 }
 
-const getY = (word: Word) => word.y;
-const getLeft = (word: Word) => word.left;
+/** Sorts in place. Most baselines are in order already, and checking is much faster than sorting. */
+function sortFromLeft(words: Word[]): Word[] {
+  let previousLeft = -Infinity;
+  for (const { left } of words) {
+    if (left < previousLeft) return words.sort((a, b) => a.left - b.left);
+    previousLeft = left;
+  }
+  return words;
+}
 
-/** Sorts in place. Most stages pass words that are in order already, and checking is much faster than sorting. */
-function sortBy(words: Word[], getValue: (word: Word) => number): Word[] {
-  const isSorted = words.every((word, index) => index === 0 || getValue(words[index - 1] as Word) <= getValue(word));
-  return isSorted ? words : words.sort((a, b) => getValue(a) - getValue(b));
+/** Lists the runs of consecutive words with equal `y`, from the top. There are far fewer runs to sort than words. */
+function listRunsFromTop(words: Word[]): { y: number; start: number; end: number }[] {
+  const runs = [];
+  for (let start = 0, end = 1; start < words.length; start = end++) {
+    const { y } = words[start] as Word;
+    while (end < words.length && (words[end] as Word).y === y) end++;
+    runs.push({ y, start, end });
+  }
+  return runs.sort((a, b) => a.y - b.y);
 }
 
 /** Groups `words` whose baselines are within `toleranceEm`, top to bottom and each group left to right. */
 export function groupByBaseline(words: Word[], toleranceEm = BASELINE_TOLERANCE_EM): Word[][] {
   const baselines: Word[][] = [];
   let baseline: Word[] = [];
-  for (const word of sortBy([...words], getY)) {
-    const first = baseline[0];
-    if (!first || word.y - first.y > Math.min(first.fontSize, word.fontSize) * toleranceEm)
-      baselines.push((baseline = []));
-    baseline.push(word);
+  let first: Word | undefined;
+  for (const { y, start, end } of listRunsFromTop(words)) {
+    for (let index = start; index < end; index++) {
+      const word = words[index] as Word;
+      if (!first || (y !== first.y && y - first.y > Math.min(first.fontSize, word.fontSize) * toleranceEm)) {
+        first = word;
+        baselines.push((baseline = []));
+      }
+      baseline.push(word);
+    }
   }
-  return baselines.map((baselineWords) => sortBy(baselineWords, getLeft));
+  return baselines.map(sortFromLeft);
 }
 
 /** Returns the page's words, by baseline from the top and then from the left. Overprinted copies are dropped. */
@@ -118,14 +135,18 @@ export function findWords(glyphs: Glyph[]): Word[] {
 }
 
 /** The font size of most of the text. */
-export function getBodyFontSize(words: Word[]): number {
-  const letterCounts = new Map<number, number>();
-  let bodyFontSize = 0;
-  for (const { fontSize, text } of words) {
-    // Single characters are chords or the parts of diagrams.
-    const letterCount = (letterCounts.get(fontSize) ?? 0) + text.length - 1;
-    letterCounts.set(fontSize, letterCount);
-    if (letterCount > (letterCounts.get(bodyFontSize) ?? -1)) bodyFontSize = fontSize;
+export function getBodyFontSize(pages: Pick<WordPage, 'words'>[]): number {
+  const tallies = new Map<number, { fontSize: number; letterCount: number }>();
+  let bodyTally = { fontSize: 0, letterCount: -1 };
+  let tally = bodyTally;
+  for (const { words } of pages) {
+    for (const { fontSize, text } of words) {
+      if (fontSize !== tally.fontSize)
+        tallies.set(fontSize, (tally = tallies.get(fontSize) ?? { fontSize, letterCount: 0 }));
+      // Single characters are chords or the parts of diagrams.
+      tally.letterCount += text.length - 1;
+      if (tally.letterCount > bodyTally.letterCount) bodyTally = tally;
+    }
   }
-  return bodyFontSize;
+  return bodyTally.fontSize;
 }

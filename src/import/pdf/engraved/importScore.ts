@@ -16,7 +16,7 @@ import { createSongLines } from './songLines';
 
 function readTextBlock(glyphs: Glyph[]): Line[] {
   const words = findWords(normalizeGlyphs(glyphs));
-  const rows = splitIntoBlocks(words, getBodyFontSize(words), createChordWordTest()).flatMap(createRows);
+  const rows = splitIntoBlocks(words, getBodyFontSize([{ words }]), createChordWordTest()).flatMap(createRows);
   // With a known title, no row is taken for one.
   return [createTextLine('lyric', ''), ...importRows(rows, '', { title: '' }).content.lines];
 }

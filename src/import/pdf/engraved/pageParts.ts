@@ -46,7 +46,8 @@ function findNotationFontNames(glyphs: Glyph[], isOnStaff: (glyph: Glyph) => boo
 /** Whether the page has a staff or uses a music font. */
 export function hasNotation({ glyphs }: GlyphPage): boolean {
   const fonts = new Set<GlyphFont>();
-  for (const { font } of glyphs) fonts.add(font);
+  let previousFont: GlyphFont | undefined;
+  for (const { font } of glyphs) if (font !== previousFont) fonts.add((previousFont = font));
   return [...fonts].some(({ name }) => name === DRAWN_FONT.name || isNotationFontName(name));
 }
 
