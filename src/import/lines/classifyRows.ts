@@ -7,7 +7,7 @@ import { findInlineRanges } from './inlineChords';
 import { createInlineLine } from './inlineLine';
 import { parseMetadataRow } from './metadata';
 import { getRowStyle, isBlankRow, type CharacterBox, type Row } from './row';
-import { parseSectionLabel } from './sectionLabel';
+import { isBareLabel, parseSectionLabel } from './sectionLabel';
 import { isRule, isTablature } from './specialRows';
 import { splitLabel } from './splitLabel';
 import { countWhere } from './statistics';
@@ -35,6 +35,11 @@ const SONG_MAP_PATTERN = /^\s*(?:\p{Lu}[\p{L}\d×]{0,9}[\s,>–-]+){3,}\S{1,10}\
 
 const MIN_SIDE_COLUMN_ROW_COUNT = 3;
 
+/** The letters in `[solo A B]` name parts of the song, and are no chords. */
+function isLabelWithLetters(name: string): boolean {
+  return isBareLabel(name.replace(/(?: [A-D])+$/, ''));
+}
+
 function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
   // Nearly every second row is chords alone, which none of the other roles can be.
   const hasOnlyChords = tokens.length > 0 && tokens.every(({ kind }) => kind === 'chord');
@@ -44,13 +49,14 @@ function classifyRow(row: Row, tokens: Token[], reader: ChordReader): RowRole {
   const label = parseSectionLabel(row.text);
   if (label !== null) return { kind: 'section', label };
   if (/\bV\d/.test(row.text) && SONG_MAP_PATTERN.test(row.text)) return { kind: 'comment' };
+  const bracketedName = BRACKETED_NAME_PATTERN.exec(row.text)?.[1];
+  if (bracketedName && isLabelWithLetters(bracketedName)) return { kind: 'section', label: bracketedName };
   const annotatedTokens = readAnnotatedChords(row, tokens, reader);
   if (annotatedTokens) return { kind: 'chords', tokens: annotatedTokens };
   if (isChordRow(tokens) || hasNoChordMarker(tokens)) {
     // `Key: G` is a label and a chord by its tokens.
     return parseMetadataRow(row.text) ? { kind: 'text' } : { kind: 'chords', tokens: rereadWords(tokens, reader) };
   }
-  const bracketedName = BRACKETED_NAME_PATTERN.exec(row.text)?.[1];
   return bracketedName ? { kind: 'section', label: bracketedName } : { kind: 'text' };
 }
 

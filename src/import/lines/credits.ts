@@ -10,6 +10,7 @@ const HEADER_TEXT_PATTERN = /^\p{Lu}[\p{L} ]{1,20}: +\S|https?:\/\/|^[Bb]y \p{Lu
 /** A labeled value, an address, a reference to a hymnal, or a playing instruction. */
 const NOT_ARTIST_PATTERN =
   /^[^\p{L}\d'‘"“]|^\P{L}*$|^[\p{L} ]+:|=|\bbpm\b|https?:|www\.|\b(?:n|no|p)\. ?\d|\b(?:strum|slowly|moderately|intro|verse|chords?|notes?|play|capo)\b/iu;
+const CREDIT_NOTE_PATTERN = /(?:, \d{4}\.?)?(?: +\(\p{Ll}[^()]*\))?$/u;
 const CREDIT_SEPARATOR_PATTERN = / {3,}| [·|•] /;
 
 function countLeadingTextRows(rows: ClassifiedRow[]): number {
@@ -44,6 +45,11 @@ export function parseArtist(credit: string): string | undefined {
   const name = /^\((.*)\)$/.exec(credit)?.[1] ?? credit.replace(/^by:? /i, '');
   const isRemark = credit.startsWith('(') && /^\p{Ll}|^(?:\S+ ){4}/u.test(name);
   return isRemark || name.length > MAX_ARTIST_LENGTH || NOT_ARTIST_PATTERN.test(name) ? undefined : name;
+}
+
+/** Returns a writer's credit without the year or the remark that follows the name. */
+export function removeCreditNote(credit: string): string {
+  return credit.replace(CREDIT_NOTE_PATTERN, '');
 }
 
 /** Takes the artist from the first credit row, with the next one if it is wrapped. The others become comments. */

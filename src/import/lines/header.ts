@@ -1,5 +1,5 @@
 import type { ClassifiedRow } from './classifyRows';
-import { countCreditRows, createCommentRow, parseArtist, readCredits } from './credits';
+import { countCreditRows, createCommentRow, parseArtist, readCredits, removeCreditNote } from './credits';
 import { parseMetadataRow, type SongFields } from './metadata';
 import { keepText } from './row';
 import { collectStyles } from './songStyles';
@@ -37,10 +37,10 @@ function extractFields(rows: ClassifiedRow[], knownFields: SongFields): SongHead
 }
 
 /** Separates the title, the artist and the other printed fields from the song's rows. `knownFields` win. */
-export function extractHeader(songRows: ClassifiedRow[], knownFields: SongFields): SongHeader {
+export function extractHeader(songRows: ClassifiedRow[], knownFields: SongFields, fileName = ''): SongHeader {
   const { fields, bodyRows: rows, authorText } = extractFields(songRows, knownFields);
   const styles = collectStyles(rows);
-  const title = fields.title === undefined ? findTitle(rows, styles) : null;
+  const title = fields.title === undefined ? findTitle(rows, styles, fileName) : null;
   if (!title) return { fields, bodyRows: rows };
 
   const followingRows = rows.slice(title.endIndex);
@@ -50,19 +50,26 @@ export function extractHeader(songRows: ClassifiedRow[], knownFields: SongFields
   const notesAbove = rows
     .slice(0, title.startIndex)
     .filter(({ kind, style }) => kind === 'text' && (style?.fontSize ?? 0) >= (styles.mainLyricStyle?.fontSize ?? 0))
+    .filter(({ row }) => row.text !== title.credit)
     .map((row): ClassifiedRow => ({ ...row, kind: 'comment' }));
   const creditedArtist = artist ?? parseArtist(title.credit);
-  // A credit that does not become the artist is kept as a comment.
+  const author = fields.author && removeCreditNote(fields.author);
+  // A credit that does not become the artist in full is kept as a comment.
   const otherCredits = [
     creditedArtist && !artist ? '' : title.credit,
-    (creditedArtist ?? fields.artist) ? authorText : '',
+    (creditedArtist ?? fields.artist) || author !== fields.author ? authorText : '',
   ];
   const titleCreditRows = otherCredits.filter(Boolean).map(createCommentRow);
   // With an artist of its own, a title keeps what follows its dash.
   const hasCredit = (creditedArtist ?? fields.artist ?? fields.author) !== undefined;
   const [, titlePart = title.text, artistPart] = (hasCredit ? null : TITLE_AND_ARTIST_PATTERN.exec(title.text)) ?? [];
   return {
-    fields: { title: titlePart.replace(/^["“]([^"“”]+)["”]$/, '$1'), artist: creditedArtist ?? artistPart, ...fields },
+    fields: {
+      title: titlePart.replace(/^["“]([^"“”]+)["”]$/, '$1'),
+      artist: creditedArtist ?? artistPart,
+      ...fields,
+      author,
+    },
     bodyRows: [...notesAbove, ...titleCreditRows, ...commentRows, ...followingRows.slice(creditRowCount)],
   };
 }

@@ -133,6 +133,10 @@ describe('split words', () => {
 });
 
 describe('sections', () => {
+  test('part letters in brackets before a remark are no chords', () => {
+    expect(listTokens('Title\n\n[solo A B] on violin')).toEqual([]);
+  });
+
   test.each([
     ['Verse 1', 'Verse 1'],
     ['[Bridge]', 'Bridge'],
@@ -148,6 +152,7 @@ describe('sections', () => {
     ['Ritornello:', 'Ritornello'],
     ['2Verse 1', 'Verse 1'],
     ['[Form A]', 'Form A'],
+    ['[solo A B]', 'solo A B'],
   ])('"%s" is the section "%s"', (row, label) => {
     expect(importBody(`${row}\nG\nlift`)).toEqual([`{section: ${label}}`, '[G]lift']);
   });
@@ -180,6 +185,12 @@ describe('notation', () => {
 });
 
 describe('header', () => {
+  test('the year and the remark after a writer stay in a comment, outside the artist', () => {
+    const credit = 'Words by Isaac Watts, 1719. (original key E)';
+    const { artist, lines } = importContent(`Title\n${credit}\n\nG\nlift`);
+    expect([artist, formatLine(lines[0])]).toEqual(['Isaac Watts', `{comment: ${credit}}`]);
+  });
+
   test.each([
     ['Isaac Watts', { artist: 'Isaac Watts' }],
     ['Words and music by Isaac Watts', { artist: 'Isaac Watts' }],

@@ -23,7 +23,8 @@ export function importRows(rows: Row[], sourceFileName: string, knownFields: Son
   const dialect = detectDialect([...songRows.map(({ text }) => text), ...styledTexts]);
   const reader = createChordReader(dialect);
   const classifiedRows = insertStanzaBreaks(removeDoubleSpacing(classifyRows(songRows, reader)));
-  const { fields, bodyRows } = extractHeader(classifiedRows, knownFields);
+  // A songbook's file name may be its artist's.
+  const { fields, bodyRows } = extractHeader(classifiedRows, knownFields, knownFields.heading ? '' : sourceFileName);
   const lines = assembleLines(refineRoles(bodyRows, reader));
   return createImportedSong({ fields, lines, notation: dialect.notation, sourceFileName });
 }

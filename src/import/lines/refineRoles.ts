@@ -18,6 +18,8 @@ const INSTRUCTION_PATTERN = new RegExp(
 const SHORT_HEADING_PATTERN = /^\s*(\p{Lu}[\p{L}\d.]*(?: [\p{L}\d.]+){0,2}):\s*$/u;
 const SMALL_PRINT_MAX_SIZE_RATIO = 0.85;
 const MAX_STYLED_LABEL_LENGTH = 30;
+/** Five words before a colon introduce what follows, and name no section. */
+const INTRODUCTION_PATTERN = /^(?:\S+ +){4}.*:$/;
 
 interface RowContext {
   previous: ClassifiedRow | undefined;
@@ -67,7 +69,10 @@ function refineTextRow(textRow: ClassifiedRow, context: RowContext, reader: Chor
   if (heading && previous?.kind !== 'text') return { ...textRow, kind: 'section', label: heading };
   if (!INSTRUCTION_PATTERN.test(row.text) && !hasCommentStyle(textRow, context)) return textRow;
   const isLabel =
-    styles.sectionKeys.has(styleKey) && row.text.length <= MAX_STYLED_LABEL_LENGTH && /^\p{Lu}/u.test(row.text);
+    styles.sectionKeys.has(styleKey) &&
+    row.text.length <= MAX_STYLED_LABEL_LENGTH &&
+    /^\p{Lu}/u.test(row.text) &&
+    !INTRODUCTION_PATTERN.test(row.text);
   if (!isLabel) return { ...textRow, kind: 'comment' };
   return { ...textRow, kind: 'section', label: row.text.replace(/\s+/g, ' ').replace(/:$/, '') };
 }

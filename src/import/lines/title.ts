@@ -5,7 +5,7 @@ import { findMaximum } from './statistics';
 
 export interface Title {
   text: string;
-  /** What follows the title in its row in smaller type or after a wide gap, which is usually the artist. */
+  /** Usually the artist: a heading above the title, or the rest of its row in smaller type or after a wide gap. */
   credit: string;
   /** The range of its rows. */
   startIndex: number;
@@ -23,6 +23,8 @@ const MAX_PLAIN_TITLE_LENGTH = 70;
 const MIN_WRAPPED_TITLE_LENGTH = 25;
 
 const CREDIT_MAX_SIZE_RATIO = 0.85;
+/** A shorter heading is part of a file name by chance. */
+const MIN_NAMED_TITLE_LENGTH = 3;
 
 /** The size of the row's first word. A song number or an initial before it may be larger. */
 function getFontSize(classifiedRow: ClassifiedRow | undefined): number {
@@ -78,8 +80,26 @@ function addWrappedRow(title: Title, rows: ClassifiedRow[]): Title {
   return isWrapped ? { ...title, text: `${title.text} ${nextRow.row.text}`, endIndex: nextIndex + 1 } : title;
 }
 
+function toComparableText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^\p{L}\d]/gu, '');
+}
+
+/** An artist may be printed as large as the title. Of two such rows, finds the only one that `fileName` contains. */
+function findNamedRow(rows: ClassifiedRow[], minSize: number, fileName: string): ClassifiedRow | undefined {
+  const largeRows = rows.filter((row) => getFontSize(row) > minSize);
+  if (largeRows.length !== 2) return undefined;
+  const namedRows = largeRows.filter((row) => {
+    const text = toComparableText(splitTitleRow(row).text);
+    return text.length >= MIN_NAMED_TITLE_LENGTH && toComparableText(fileName).includes(text);
+  });
+  return namedRows.length === 1 ? namedRows[0] : undefined;
+}
+
 /** Finds the title: the largest row before the first chord, or else the song's first row. */
-export function findTitle(rows: ClassifiedRow[], styles: SongStyles): Title | null {
+export function findTitle(rows: ClassifiedRow[], styles: SongStyles, fileName: string): Title | null {
   const minLargeSize = (styles.mainLyricStyle?.fontSize ?? 0) * LARGE_TITLE_MIN_SIZE_RATIO;
   // A title may name its key in brackets, which looks like an inline chord.
   const isText = (row: ClassifiedRow) =>
@@ -91,10 +111,12 @@ export function findTitle(rows: ClassifiedRow[], styles: SongStyles): Title | nu
   const topRows = rows.slice(0, MAX_ROWS_BEFORE_TITLE);
   const chordIndex = topRows.findIndex((row) => row.kind === 'chords' || (row.kind === 'inline' && !isText(row)));
   const headRows = chordIndex < 0 ? topRows : topRows.slice(0, chordIndex);
-  const largestRow = findMaximum(headRows.filter(isText).filter(canBeTitle), getFontSize);
+  const candidates = headRows.filter(isText).filter(canBeTitle);
+  const largestRow = findMaximum(candidates, getFontSize);
   const isLarge = getFontSize(largestRow) > minLargeSize;
+  const minRivalSize = Math.max(minLargeSize, getFontSize(largestRow) * CREDIT_MAX_SIZE_RATIO);
   const titleRow = isLarge
-    ? largestRow
+    ? (findNamedRow(candidates, minRivalSize, fileName) ?? largestRow)
     : headRows.find((row) => row.kind !== 'blank' && getFontSize(row) >= getFontSize(largestRow));
   if (!titleRow || !isText(titleRow) || !canBeTitle(titleRow)) return null;
 
@@ -104,5 +126,6 @@ export function findTitle(rows: ClassifiedRow[], styles: SongStyles): Title | nu
   if (titleRow.leadingLabel && !isStyled && rows[startIndex + 1]?.kind !== 'blank') return null;
   if (!isStyled && !isPlainTitle(rows, startIndex)) return null;
   const title = { ...splitTitleRow(titleRow), startIndex, endIndex: startIndex + 1, isStyled };
+  if (isLarge && largestRow && rows.indexOf(largestRow) < startIndex) title.credit ||= largestRow.row.text;
   return isLarge ? addWrappedRow(title, rows) : title;
 }

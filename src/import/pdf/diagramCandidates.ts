@@ -21,6 +21,7 @@ const MAX_MARK_SIZE_RATIO = 0.9;
 /** Bounds the search on a page that is crowded with text. */
 const MAX_INSPECTED_WORD_COUNT = 600;
 export const DOT_PATTERN = /^[×◦•○●✕]+$/;
+const PROSE_WORD_PATTERN = /^\p{Ll}{2,}$/u;
 const SMALL_MARK_PATTERN = /^(?:[\dxXoOT]{1,6}|\d{1,2} ?(?:fr\.?|ª)|fr\.?|[IVX]{1,4}|[^\p{L}\d]{1,6})$/u;
 
 function listNeighbors(words: Word[], index: number): Word[] {
@@ -64,5 +65,8 @@ export function findDiagramCandidate(words: Word[], index: number, bodyFontSize:
     }
   }
   const hasRoom = candidate.clearance >= MIN_DIAGRAM_HEIGHT_EM;
-  return hasRoom && (candidate.marks.length > 0 || listNeighbors(words, index).length === 0) ? candidate : null;
+  if (!hasRoom) return null;
+  const neighbors = listNeighbors(words, index);
+  const isInSentence = neighbors.some(({ text, left }) => left < word.left && PROSE_WORD_PATTERN.test(text));
+  return neighbors.length === 0 || (candidate.marks.length > 0 && !isInSentence) ? candidate : null;
 }

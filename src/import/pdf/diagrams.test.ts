@@ -1,5 +1,5 @@
 import { layOutText, measureText } from '../../../tests/support/pdfGenerator';
-import { importLines, layOutChords } from '../../../tests/support/pdfSheets';
+import { importLines, importRuns, layOutChords } from '../../../tests/support/pdfSheets';
 
 const SONG = ['[G]Lift the [Cmaj7]lantern', '[D7]Over the [G]water'];
 const NAMES = ['G', 'Cmaj7', 'D7'];
@@ -54,4 +54,11 @@ test('a chord above the number of a small label stays', async () => {
 test('the badges of a song map are dropped', async () => {
   const badges = ['I', 'V1', 'C', 'V2', 'C', 'B'].map((text, index) => ({ text, x: 50 + index * 25, y: 90, size: 9 }));
   expect(await importLines([...badges, ...layOutChords(SONG)])).toEqual(SONG);
+});
+
+test('a chord name in a sentence above fret digits is kept', async () => {
+  const sentence = { text: 'It was first sung in E', x: 50, y: 50 };
+  const digits = [75, 85, 95].map((y, index) => ({ text: `${index + 1}`, x: 165, y, size: 7 }));
+  const content = await importRuns([sentence, ...digits, ...layOutChords(SONG, { y: 160 })]);
+  expect(content.title).toBe(sentence.text);
 });

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { extractGlyphsInNode } from '../../../dev/node/extractGlyphsInNode';
+import { createPdf } from '../../../tests/support/pdfGenerator';
 import {
   createGlyphPage,
   createTitleRun,
@@ -26,6 +28,17 @@ describe('header', () => {
     ];
     const content = await importRuns([...header, ...layOutChords(VERSE)]);
     expect(content).toMatchObject({ title: 'Harbor Song', artist: 'Isaac Watts', originalKey: 'G' });
+  });
+
+  test.each([
+    ['harbor-song.pdf', { title: 'Harbor Song', artist: 'Isaac Watts' }],
+    ['scan.pdf', { title: 'Isaac Watts', artist: 'Harbor Song' }],
+  ])('of two equally large headings in %s, the title is the named one or else the first', async (fileName, fields) => {
+    const runs = [createTitleRun('Isaac Watts'), createTitleRun('Harbor Song', { y: 88 }), ...layOutChords(VERSE)];
+    const { pages } = await extractGlyphsInNode(await createPdf([{ runs }]));
+    const result = importPdfPages(pages, fileName);
+    expect(result.songs[0].content).toMatchObject(fields);
+    expect(listLines(result)).toEqual(VERSE);
   });
 
   test('a wrapped title is joined', async () => {

@@ -9,6 +9,7 @@ import { PAGE_LABEL_PATTERN, removeFurniture } from './furniture';
 import type { GlyphPage } from './glyph';
 import { normalizeGlyphs } from './normalizeGlyphs';
 import { isReadable } from './readability';
+import { restoreLogicalOrder } from './rightToLeft';
 import { createRows } from './rows';
 import { removeSongMap } from './songMap';
 import { splitSongs } from './splitSongs';
@@ -18,7 +19,7 @@ function createPageRows({ words, width }: WordPage, bodyFontSize: number, isChor
   const blocks = splitIntoBlocks(words, bodyFontSize, isChordWord);
   const rightEdges = estimateRightEdges(blocks, width, bodyFontSize);
   return blocks
-    .flatMap((block, index) => createRows(block, rightEdges[index]))
+    .flatMap((block, index) => restoreLogicalOrder(createRows(block, rightEdges[index])))
     .filter(({ text }) => !PAGE_LABEL_PATTERN.test(text));
 }
 

@@ -1,5 +1,6 @@
 import type { Glyph, GlyphFont } from './glyph';
 import { isMislabeledSpace } from './mislabeledSpaces';
+import { reverseRightToLeftRuns } from './rightToLeft';
 import { decodeT1Character, TYPE3_FONT_NAME } from './texEncoding';
 
 /** Stands for a character that the PDF does not map to Unicode. */
@@ -41,11 +42,13 @@ function normalizeText({ text: sourceText, font }: Glyph, isTexPage: boolean): s
   if (PICTOGRAM_FONT_PATTERN.test(font.name)) return PICTOGRAM_TEXT;
   const accidental = TEX_ACCIDENTALS.find(([fontPattern]) => fontPattern.test(font.name))?.[1][text];
   const ligature = /^(?:Calibri|Carlito)/.test(font.name) ? CALIBRI_LIGATURES[text] : undefined;
-  return (accidental ?? ligature ?? text)
-    .replace(/[\ufb00-\ufb06\u2f00-\u2fdf]/g, (character) => character.normalize('NFKC'))
+  const spelledText = (accidental ?? ligature ?? text)
+    .replace(/[\ufb00-\ufb06\ufb1d-\ufdff\ufe70-\ufefc\u2f00-\u2fdf]/g, (character) => character.normalize('NFKC'))
     .replace(/[\u00ad\u2010\u2011]/g, '-')
     .replace(/\p{Cf}/gu, '')
     .replace(/[\p{Cc}\p{Co}\p{Cn}]/gu, UNREADABLE_TEXT);
+  // The letters of a ligature take the visual order of the glyphs around it.
+  return spelledText.length > 1 ? reverseRightToLeftRuns(spelledText) : spelledText;
 }
 
 function isCenteredOn(accent: Glyph, letter: Glyph): boolean {

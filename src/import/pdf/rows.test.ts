@@ -171,3 +171,13 @@ test('a space that its font maps to punctuation is a space', () => {
   ];
   expect(importGlyphLines(runs)).toEqual(['[G]Lift the lamp up']);
 });
+
+test('a sentence in the style of the section labels is a comment', async () => {
+  const createLabelRun = (text, y) => ({ text, x: 50, y, font: 'bold', size: 12 });
+  const lines = await importLines([
+    createLabelRun('Verse 1', 104),
+    ...layOutChords(['[G]Lift the [C]lantern', '[D]Over the [G]water']),
+    createLabelRun('The way to play it is:', 200),
+  ]);
+  expect(lines.at(-1)).toBe('{comment: The way to play it is:}');
+});
