@@ -41,3 +41,7 @@ test('chords are in the notation on screen', () => {
 test('a notice without a copyright sign is labeled', () => {
   expect(format({ copyright: 'Public domain' })).toContain('Copyright: Public domain');
 });
+
+test('an empty row keeps an instrumental line apart from plain words below it', () => {
+  expect(format({ sheet: '[G]\nSing on' })).toContain('G\n\nSing on');
+});

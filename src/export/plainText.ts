@@ -3,6 +3,7 @@ import { splitIntoCells } from '../song/layout/cells';
 import type { Line } from '../song/line';
 import { getTextWidth } from './columnWidth';
 import type { ExportedSong } from './exportedSong';
+import { separateChordLines } from './separateChordLines';
 import { formatCopyright, listSongFacts } from './songFacts';
 
 export const SONG_SEPARATOR = '='.repeat(40);
@@ -44,7 +45,9 @@ function formatSong(song: ExportedSong): string {
   const { title, artist, lines, copyright } = song.content;
   const displayToken = createTokenDisplay(song.options);
   const header = [title, artist, listSongFacts(song).join(' · ')].filter((row) => row !== '').join('\n');
-  const body = lines.flatMap((line) => formatRows(line, displayToken)).join('\n');
+  const body = separateChordLines(lines)
+    .flatMap((line) => formatRows(line, displayToken))
+    .join('\n');
   return [header, body, formatCopyright(copyright)].filter((block) => block !== '').join('\n\n');
 }
 

@@ -4,6 +4,7 @@ import type { ExportedSong } from './exportedSong';
 import { escapeHtml, formatChordLyricHtml, formatChordRowHtml } from './printableLine';
 import { splitIntoColumns } from './printColumns';
 import { PRINT_STYLE } from './printStyle';
+import { separateChordLines } from './separateChordLines';
 import { formatCopyright, listSongFacts } from './songFacts';
 
 /** A longer stanza may span pages: moving it whole would leave much of a page empty. */
@@ -15,7 +16,7 @@ const MAX_TAB_FONT_SIZE_POINTS = 10;
 
 function splitIntoStanzas(lines: Line[]): Line[][] {
   const stanzas: Line[][] = [];
-  for (const line of lines) {
+  for (const line of separateChordLines(lines)) {
     if (stanzas.length === 0 || line.type === 'section' || isStanzaBreak(line)) stanzas.push([]);
     if (!isStanzaBreak(line)) stanzas.at(-1)?.push(line);
   }

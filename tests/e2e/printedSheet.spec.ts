@@ -99,3 +99,14 @@ test('markup in a title or lyric is displayed as text', async ({ page }) => {
   await page.setContent(exportSongs({ format: 'pdf', title: markup, songs }).content);
   await expect(page.locator('h1, .line')).toHaveText([markup, markup]);
 });
+
+test('an instrumental line above plain words stays apart from them', async ({ page }) => {
+  const song = createExportedSong({
+    ...AMAZING_GRACE,
+    sheet: `${AMAZING_GRACE.sheet}
+[G] [C] [D]
+And all sing on`,
+  });
+  const [imported] = await printAndImport(page, [song]);
+  expect(imported.lines.at(-1)).toEqual({ type: 'lyric', text: 'And all sing on', chords: [] });
+});
