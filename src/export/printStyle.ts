@@ -16,12 +16,12 @@ p { margin: 0; }
 .columns { display: grid; grid-template-columns: 1fr 1fr; column-gap: 20pt; }
 .stanza { margin-bottom: 14pt; }
 .unbroken, .line, pre { break-inside: avoid; }
-.line { margin-bottom: 2pt; padding-left: 1.5em; }
-.line > :first-child { margin-left: -1.5em; }
+.line { margin-bottom: 2pt; padding-inline-start: 1.5em; }
+.line > :first-child { margin-inline-start: -1.5em; }
 .line, .word { display: flex; flex-wrap: wrap; align-items: flex-end; }
 .word, .segment { max-width: 100%; }
 .token, .lyric { display: block; min-height: 1.3em; white-space: pre-wrap; }
-.token { padding: 2pt 0.55em 0 0; font-size: 11pt; line-height: 1.15; min-height: 1.15em; color: #5f6668; }
+.token { padding-top: 2pt; padding-inline-end: 0.55em; font-size: 11pt; line-height: 1.15; min-height: 1.15em; color: #5f6668; }
 .chord { color: #0a6c64; font-weight: 700; }
 .connected { display: flex; }
 .connected::after { content: ''; flex: 1; height: 0.72em; border-bottom: 0.5pt solid #9aa0a2; }

@@ -35,7 +35,7 @@ function groupIntoWords(cells: Cell[]): Segment[][] {
 }
 
 function formatToken({ text, chord }: DisplayedToken, padding = ''): string {
-  return `<span class="token${chord ? ' chord' : ''}">${escapeHtml(text)}${padding}</span>`;
+  return `<span class="token${chord ? ' chord' : ''}"><bdi>${escapeHtml(text)}</bdi>${padding}</span>`;
 }
 
 /** A rule connects two syllables that a wide token pushes apart. */
@@ -50,7 +50,7 @@ function formatWord(segments: Segment[]): string {
 
 /** Each word is one box that holds its chords, so that the browser wraps between words in any font. */
 export function formatChordLyricHtml(line: Line, displayToken: DisplayToken): string {
-  return `<div class="line">${groupIntoWords(splitIntoCells(line, displayToken)).map(formatWord).join('')}</div>`;
+  return `<div class="line" dir="auto">${groupIntoWords(splitIntoCells(line, displayToken)).map(formatWord).join('')}</div>`;
 }
 
 export function formatChordRowHtml({ chords }: Line, displayToken: DisplayToken): string {

@@ -110,3 +110,9 @@ And all sing on`,
   const [imported] = await printAndImport(page, [song]);
   expect(imported.lines.at(-1)).toEqual({ type: 'lyric', text: 'And all sing on', chords: [] });
 });
+
+test('a right-to-left line imports with its words in order and its chords on their letters', async ({ page }) => {
+  const song = createExportedSong({ ...AMAZING_GRACE, sheet: `${AMAZING_GRACE.sheet}\n[G]אורות [C]הנמל [D]בגשם` });
+  const [imported] = await printAndImport(page, [song]);
+  expect(imported.lines.at(-1)).toEqual(song.content.lines.at(-1));
+});

@@ -194,6 +194,9 @@ describe('header', () => {
   test.each([
     ['Isaac Watts', { artist: 'Isaac Watts' }],
     ['Words and music by Isaac Watts', { artist: 'Isaac Watts' }],
+    ['Words: Isaac Watts    Music: Lowell Mason', { artist: 'Isaac Watts, Lowell Mason' }],
+    ['Words: Isaac Watts    Music:', { artist: 'Isaac Watts' }],
+    ['Words:    Music:', { artist: '' }],
     ['Key - G | Tempo - 66 | Time - 9/8', { originalKey: 'G', tempo: 66, timeSignature: '9/8' }],
     ['Tonalità Mi-', { originalKey: 'Em' }],
     ['Capo 3rd fret', { originalCapo: 3 }],

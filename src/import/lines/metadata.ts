@@ -50,6 +50,7 @@ const INLINE_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
   ],
 ];
 const AUTHOR_ROLE = '(?:words|music|lyrics|written|composed)';
+const FURTHER_ROLE_PATTERN = new RegExp(String.raw`\b${AUTHOR_ROLE}\s*:`, 'i');
 const ROW_FIELD_PATTERNS: [keyof SongFields, RegExp][] = [
   ['title', /^(?:title|song|t[ií]tulo|titre|titel|titolo)\s*:\s*(.+)/i],
   ['artist', /^(?:artist[ae]?|band|int[eé]rprete?|interpret|performer)\s*:\s*(.+)/i],
@@ -72,6 +73,12 @@ const EMPTY_BRACKETS_PATTERN = /\([\s,]*\)|\[[\s,]*\]/g;
 const OUTER_SEPARATOR_PATTERN = /^[\s|·•,;:–-]+|[\s|·•,;:–-]+$/g;
 const MAX_METADATA_ROW_LENGTH = 300;
 
+/** One row may credit several roles, some of them left blank: `Words: Watts   Music: Mason`. */
+function joinAuthors(credit: string): string {
+  const names = credit.split(FURTHER_ROLE_PATTERN).map((name) => name.replace(OUTER_SEPARATOR_PATTERN, ''));
+  return names.filter(Boolean).join(', ');
+}
+
 /** Reads the song fields in one row, such as `Key: G | Tempo: 72`. Returns null for a row without any. */
 export function parseMetadataRow(text: string): MetadataRow | null {
   let remainder = text.trim();
@@ -92,7 +99,7 @@ export function parseMetadataRow(text: string): MetadataRow | null {
   }
   for (const [name, pattern] of ROW_FIELD_PATTERNS) {
     const value = pattern.exec(remainder)?.[1];
-    if (value) return { fields: { ...fields, [name]: value }, remainder: '' };
+    if (value) return { fields: { ...fields, [name]: name === 'author' ? joinAuthors(value) : value }, remainder: '' };
   }
   return Object.keys(fields).length > 0 ? { fields, remainder } : null;
 }
