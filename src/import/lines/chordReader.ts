@@ -1,6 +1,7 @@
 import { formatChord, MAX_CHORD_LENGTH } from '../../music/chord';
 import { memoize } from '../../music/memoize';
 import type { Notation } from '../../music/notation';
+import { getPitchClass, parseNote, toPitchClass } from '../../music/note';
 import { parseNotatedChord } from '../../music/parseNotatedChord';
 import { isMarker } from '../../song/marker';
 
@@ -52,6 +53,22 @@ function normalizeBrazilianSuffix(text: string): string {
     .replace(/^([A-G]#|[DEG]b|Bb)o(?![a-z])/, '$1°');
 }
 
+const ADDED_NOTE_PATTERN = /^(\(?)([A-G][#b]?)(.*add)([A-G][#b]?)(?![a-z])/;
+/** By semitones above the root. */
+const ADDED_DEGREES = [null, 'b9', '9', '#9', null, '4', '#11', '5', 'b6', '6', 'b7', null];
+
+/** Rewrites `Am7(addD)` as `Am7(add4)`, since a suffix is kept as written in every key. */
+function normalizeAddedNote(text: string): string {
+  return text.replace(
+    ADDED_NOTE_PATTERN,
+    (match, opening: string, rootText: string, infix: string, noteText: string) => {
+      const [root, note] = [parseNote(rootText), parseNote(noteText)];
+      const degree = root && note && ADDED_DEGREES[toPitchClass(getPitchClass(note) - getPitchClass(root))];
+      return degree ? opening + rootText + infix + degree : match;
+    },
+  );
+}
+
 /** Replaces the characters that only look like those of a chord. */
 function replaceLookalikes(word: string): string {
   return word
@@ -66,7 +83,8 @@ function readChord(word: string, { notation, allowsLowercase }: ChordDialect): s
   if (isLowercase && !allowsLowercase && notation !== 'german') return null;
   const casedText = notation === 'english' ? normalizeEnglishNotes(text) : text;
   const chord =
-    parseNotatedChord(casedText, notation) ?? parseNotatedChord(normalizeBrazilianSuffix(casedText), notation);
+    parseNotatedChord(casedText, notation) ??
+    parseNotatedChord(normalizeAddedNote(normalizeBrazilianSuffix(casedText)), notation);
   return chord && formatChord(chord);
 }
 

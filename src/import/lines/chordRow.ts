@@ -43,7 +43,7 @@ export function countTokens(tokens: Token[], kind: Token['kind']): number {
   return countWhere(tokens, (token) => token.kind === kind);
 }
 
-/** Whether `text` starts like a chord symbol and unlike any word, although it may not parse: `Am7(addD)`. */
+/** Whether `text` starts like a chord symbol and unlike any word, although it may not parse: `Am7(ad4)`. */
 export function hasChordShape(text: string): boolean {
   return CHORD_SHAPE_PATTERN.test(text);
 }

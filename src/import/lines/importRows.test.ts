@@ -60,7 +60,7 @@ describe('chord rows', () => {
   });
 
   test('a chord that does not parse stays in its row as an unrecognized token', () => {
-    expect(listTokens('G     Am7(addD)\nlift the lamp').filter(isUnrecognizedToken)).toEqual(['Am7(addD)']);
+    expect(listTokens('G     Am7(ad4)\nlift the lamp').filter(isUnrecognizedToken)).toEqual(['Am7(ad4)']);
   });
 
   test('a repeat count under a chord row is a comment', () => {
@@ -273,4 +273,12 @@ test('any rows give a titled song with sorted chords', () => {
       }
     }),
   );
+});
+
+test.each([
+  ['Am7(addD)', 'Am7(add4)'],
+  ['CaddD', 'Cadd9'],
+  ['EaddF#/B', 'Eadd9/B'],
+])('the added note of %s becomes a degree: %s', (printed, expected) => {
+  expect(listTokens(`G     ${printed}\nlift the lamp`)).toEqual(['G', expected]);
 });
