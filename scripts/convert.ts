@@ -4,7 +4,12 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { extractGlyphsInNode } from '../dev/node/extractGlyphsInNode';
 import { formatChordProSongs } from '../src/export/chordPro';
-import { MAX_PDF_BYTE_COUNT, MAX_TEXT_BYTE_COUNT } from '../src/import/importResult';
+import {
+  MAX_PDF_BYTE_COUNT,
+  MAX_PDF_MEGABYTES,
+  MAX_TEXT_BYTE_COUNT,
+  MAX_TEXT_MEGABYTES,
+} from '../src/import/importResult';
 import type { ImportFailure, ImportResult } from '../src/import/importResult';
 import { hasPdfSignature, MAX_PDF_PAGE_COUNT, PDF_SIGNATURE_SEARCH_BYTE_COUNT } from '../src/import/pdf/glyph';
 import { importPdfPages } from '../src/import/pdf/importPdfPages';
@@ -15,7 +20,6 @@ import { ACCIDENTAL_PREFERENCES } from '../src/music/key';
 const USAGE = `Usage: npm run -s convert -- --output-directory DIR [--steps=N] [--chord-format=F] [--accidentals=A] FILE...
   F: ${CHORD_FORMATS.join(', ')}
   A: ${ACCIDENTAL_PREFERENCES.join(', ')}`;
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const FAILURE_MESSAGES: Record<ImportFailure, string> = {
   notPdf: 'not a PDF',
@@ -23,9 +27,9 @@ const FAILURE_MESSAGES: Record<ImportFailure, string> = {
   passwordRequired: 'the PDF needs a password',
   tooManyPages: `the PDF has more than ${MAX_PDF_PAGE_COUNT} pages`,
   extractorFailed: 'glyph extraction failed',
-  pdfTooLarge: `the PDF is over ${MAX_PDF_BYTE_COUNT / BYTES_PER_MEGABYTE} MB`,
+  pdfTooLarge: `the PDF is over ${MAX_PDF_MEGABYTES} MB`,
   noReadableText: 'This PDF has no readable text',
-  textTooLarge: `the text file is over ${MAX_TEXT_BYTE_COUNT / BYTES_PER_MEGABYTE} MB`,
+  textTooLarge: `the text file is over ${MAX_TEXT_MEGABYTES} MB`,
   notText: 'neither a PDF nor a UTF-8 text file',
   emptyText: 'the file holds no song',
 };

@@ -1,10 +1,7 @@
 import { createChordReader } from '../import/lines/chordReader';
 import { isChordRow, rereadWords, tokenizeRow } from '../import/lines/chordRow';
+import { sortChords } from '../song/editing/editChords';
 import { createChordLyricLine, createTextLine, type Line, type PlacedChord } from '../song/line';
-
-function sortChords(chords: PlacedChord[]): PlacedChord[] {
-  return [...chords].sort((first, second) => first.pos - second.pos);
-}
 
 /** Other writers put a chord row in `text`, in `chords` or in both. Each token that either holds is kept once. */
 function normalizeChordLine(text: string, chords: PlacedChord[]): Line {

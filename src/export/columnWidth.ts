@@ -1,5 +1,6 @@
+import { ZERO_WIDTH_PATTERN } from '../song/layout/glyphWidth';
+
 const NARROW_TEXT_PATTERN = /^[ -\u02ff]*$/;
-const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Me}\p{Cf}]/u;
 const WIDE_PATTERN =
   /[\u1100-\u115f\u2e80-\ua4cf\uac00-\ud7a3\uf900-\ufaff\ufe30-\ufe6f\uff00-\uff60\uffe0-\uffe6\u{1f300}-\u{1faff}\u{20000}-\u{3fffd}]/u;
 

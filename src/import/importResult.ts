@@ -1,8 +1,10 @@
 import type { SongContent } from '../song/song';
 import type { ExtractionFailure } from './pdf/glyph';
 
-export const MAX_PDF_BYTE_COUNT = 20 * 1024 * 1024;
-export const MAX_TEXT_BYTE_COUNT = 2 * 1024 * 1024;
+export const MAX_PDF_MEGABYTES = 20;
+export const MAX_PDF_BYTE_COUNT = MAX_PDF_MEGABYTES * 1024 * 1024;
+export const MAX_TEXT_MEGABYTES = 2;
+export const MAX_TEXT_BYTE_COUNT = MAX_TEXT_MEGABYTES * 1024 * 1024;
 
 export interface ImportedSong {
   content: SongContent;

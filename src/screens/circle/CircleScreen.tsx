@@ -2,10 +2,10 @@ import { useBottomTabBarHeight } from 'expo-router/js-tabs';
 import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MODE_OPTIONS } from '../../components/modeOptions';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl, type Option } from '../../components/SegmentedControl';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
-import type { Mode } from '../../music/key';
 import { SCALES } from '../../music/scale';
 import { SCREEN_MARGIN } from '../../theme/metrics';
 import { getCircleLayout } from './circleLayout';
@@ -21,10 +21,6 @@ import { Wheel } from './wheel/Wheel';
 /** The progression's bar shows until this much of the wheel has scrolled away. */
 const MAX_HIDDEN_WHEEL_RATIO = 0.3;
 const SCROLL_EVENT_INTERVAL_MS = 16;
-const MODE_OPTIONS: Option<Mode>[] = [
-  { value: 'major', title: 'Major' },
-  { value: 'minor', title: 'Minor' },
-];
 
 function useCircleLayout() {
   const { width, height } = useWindowDimensions();

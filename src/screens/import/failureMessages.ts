@@ -6,11 +6,9 @@ import Files from 'lucide-react-native/icons/files';
 import Image from 'lucide-react-native/icons/image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Weight from 'lucide-react-native/icons/weight';
-import { MAX_PDF_BYTE_COUNT, MAX_TEXT_BYTE_COUNT } from '../../import/importResult';
+import { MAX_PDF_MEGABYTES, MAX_TEXT_MEGABYTES } from '../../import/importResult';
 import { MAX_PDF_PAGE_COUNT } from '../../import/pdf/glyph';
 import type { FileFailure } from './importFile';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const FAILURE_MESSAGES: Record<FileFailure, { icon: LucideIcon; title: string; message: string }> = {
   notPdf: {
@@ -25,7 +23,7 @@ export const FAILURE_MESSAGES: Record<FileFailure, { icon: LucideIcon; title: st
   },
   pdfTooLarge: {
     icon: Weight,
-    title: `This PDF is larger than ${MAX_PDF_BYTE_COUNT / BYTES_PER_MEGABYTE} MB`,
+    title: `This PDF is larger than ${MAX_PDF_MEGABYTES} MB`,
     message: 'Save only the pages you need as a new PDF, then import that.',
   },
   tooManyPages: {
@@ -56,7 +54,7 @@ export const FAILURE_MESSAGES: Record<FileFailure, { icon: LucideIcon; title: st
   },
   textTooLarge: {
     icon: Weight,
-    title: `This text is larger than ${MAX_TEXT_BYTE_COUNT / BYTES_PER_MEGABYTE} MB`,
+    title: `This text is larger than ${MAX_TEXT_MEGABYTES} MB`,
     message: 'Split it into smaller parts and import those.',
   },
   notText: {

@@ -1,15 +1,11 @@
 import { BottomSheet } from '../../components/BottomSheet';
 import { KeyGrid } from '../../components/KeyGrid';
+import { MODE_OPTIONS } from '../../components/modeOptions';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { spellKey, type Key } from '../../music/key';
 import type { Notation } from '../../music/notation';
 import { getPitchClass } from '../../music/note';
-
-const MODE_OPTIONS = [
-  { value: 'major', title: 'Major' },
-  { value: 'minor', title: 'Minor' },
-] as const;
 
 interface OriginalKeySheetProps {
   songKey: Key;

@@ -1,7 +1,7 @@
 /** Latin letters, Vietnamese and typographic punctuation, which the sheet font draws one column wide. */
 const SHEET_FONT_PATTERN = /^[ -\u024f\u1e00-\u1eff\u2010-\u2026]*$/;
 const CLUSTER_CONTINUATION_PATTERN = /^(?:[\p{M}\u200d\udc00-\udfff]|[\u{1f3fb}-\u{1f3ff}])/u;
-const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Me}\p{Cf}]/u;
+export const ZERO_WIDTH_PATTERN = /[\p{Mn}\p{Me}\p{Cf}]/u;
 const ZERO_WIDTH_JOINER = '\u200d';
 const FIRST_COMBINING_CODE_UNIT = 0x300;
 
